@@ -1,0 +1,3 @@
+import type { Catalog } from '../catalog';
+
+export const invoices = {} as const satisfies Catalog;

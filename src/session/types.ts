@@ -1,0 +1,41 @@
+import type { Locale } from '@bakinama/core/format';
+import type { CodeRequestReply } from '@bakinama/core/protocol';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Store } from '@/data/store/store';
+import type { Photos, Sync } from '@/sync/types';
+
+export interface Account {
+  id: string;
+  phone: string;
+  /** Follows the running number on this install's invoices. */
+  invoiceMark: string;
+}
+
+/** One account, open on this phone. */
+export interface Session {
+  account: Account;
+  store: Store;
+  sync: Sync;
+  photos: Photos;
+}
+
+export interface SessionState {
+  session: Session | null;
+  /** The sign-in has expired, and the user has not chosen to carry on offline. */
+  isExpired: boolean;
+}
+
+export interface Sessions {
+  state: StoreApi<SessionState>;
+  /** Opens the account that was last signed in, without the network. */
+  start(): Promise<void>;
+  requestCode(phone: string): Promise<CodeRequestReply>;
+  /** A new account takes `locale` as its setting. */
+  signIn(credentials: { phone: string; code: string }, locale: Locale): Promise<void>;
+  continueOffline(): void;
+  /** Leads from carrying on offline back to Sign-in. */
+  askToSignIn(): void;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
