@@ -102,9 +102,14 @@ export interface PdfFile {
   fileName: string;
 }
 
+/** The app's typeface as base64 TrueType, because a PDF's HTML can load nothing. */
+export interface Fonts {
+  regular: string;
+  bold: string;
+}
+
 export interface Pdfs {
-  /** The app's typeface as base64 TrueType, because a PDF's HTML can load nothing. */
-  fonts(): Promise<{ regular: string; bold: string }>;
+  fonts(): Promise<Fonts>;
   /** Makes an A4 PDF. */
   create(html: string, fileName: string): Promise<PdfFile>;
   /** Opens the share sheet, and does not wait for it to close. */

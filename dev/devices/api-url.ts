@@ -1,0 +1,1 @@
+export const apiUrl: string = process.env.EXPO_PUBLIC_API_URL || window.location.origin;

@@ -1,0 +1,62 @@
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
+
+import type { SqlConnection, SqlValue } from '@/data/store/connection';
+
+import type { Databases } from '../devices';
+
+const MAX_PREPARED_STATEMENTS = 100;
+
+export const databases: Databases = {
+  async open(name) {
+    const database = await openDatabaseAsync(name);
+    await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    return connect(database);
+  },
+
+  async remove(name) {
+    // expo-sqlite deletes only the main file. Leaving WAL mode makes SQLite delete the other two.
+    const database = await openDatabaseAsync(name);
+    await database.execAsync('PRAGMA journal_mode = DELETE').finally(() => database.closeAsync());
+    await deleteDatabaseAsync(name);
+  },
+};
+
+function connect(database: SQLiteDatabase): SqlConnection {
+  /** The least recently used comes first. */
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function keepNewest(count: number) {
+    for (const [sql, statement] of statements) {
+      if (statements.size <= count) return;
+      statements.delete(sql);
+      // Finalizing frees the statement, and then repeats the error of its last run.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
+  async function prepare(sql: string) {
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.delete(sql);
+    statements.set(sql, statement);
+    await keepNewest(MAX_PREPARED_STATEMENTS);
+    return statement;
+  }
+
+  return {
+    async query(sql, params) {
+      const statement = await prepare(sql);
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+      return result.getAllAsync();
+    },
+    exec: (sql) => database.execAsync(sql),
+    async close() {
+      await keepNewest(0);
+      await database.closeAsync();
+    },
+  };
+}
