@@ -6,6 +6,7 @@ export interface Printout {
 }
 
 const RESET = [0x1b, 0x40];
+const CENTRE = [0x1b, 0x61, 0x01];
 const RASTER = [0x1d, 0x76, 0x30, 0x00];
 const FEED_LINES = [0x1b, 0x64];
 const MAX_BAND_ROWS = 128;
@@ -31,6 +32,7 @@ export function decodeEscPos(bytes: Uint8Array, headDots: number): Printout {
   }
 
   if (!takeCommand(RESET)) throw new Error('The job does not reset the printer');
+  takeCommand(CENTRE);
   const dots: number[] = [];
   let width = 0;
   while (takeCommand(RASTER)) {
