@@ -11,5 +11,9 @@ export const MAX_INVOICE_LINES = 200;
 
 export const MAX_PUSH_OPS = 1000;
 export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
+export const DEFAULT_PULL_ROWS = 1000;
 export const MAX_PULL_ROWS = 5000;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
+
+export const CODE_LIFE_SECONDS = 5 * 60;
+export const MAX_CODE_TRIES = 5;
