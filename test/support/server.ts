@@ -1,0 +1,33 @@
+import { Client } from 'pg';
+
+import { createScratchDatabase } from '../../dev/server/database';
+import { startDevServer } from '../../dev/server/start';
+import { apiAt } from './api';
+
+/** Runs one statement on a connection of its own, and returns its rows. */
+export async function runSql(connectionString, text, values) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  return (await client.query(text, values).finally(() => client.end())).rows;
+}
+
+/** The real server on a scratch database. `settings` are typed: `{ CODE_RESEND_SECONDS: 30 }`. */
+export async function startTestServer(settings = {}) {
+  const database = await createScratchDatabase();
+  const server = await startDevServer({
+    databaseUrl: database.url,
+    port: 0,
+    appOrigins: [],
+    settings: { DATABASE_POOL_SIZE: 5, LOG_LEVEL: 'error', ...settings },
+  }).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
+  return {
+    ...server,
+    ...apiAt(server.url, server.sms.lastCode),
+    databaseUrl: database.url,
+    sql: (text, values) => runSql(database.url, text, values),
+    close: () => server.close().finally(database.drop),
+  };
+}
