@@ -55,6 +55,8 @@ export const digestReply = z.object({
   serverTime: z.int(),
 });
 
+export const deletionReply = z.object({ deleted: z.boolean() });
+
 export const refusalReply = z.object({
   error: z.object({
     code: z.string(),

@@ -74,9 +74,23 @@ CREATE TABLE `LedgerEntry` (
 CREATE INDEX `LedgerEntry_contact` ON `LedgerEntry` (`contactId`,`deleted`,`day`,`date`,`id`,`signedPaisa`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_book` ON `LedgerEntry` (`bookId`,`day`,`purpose`,`signedPaisa`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_invoice` ON `LedgerEntry` (`invoiceId`) WHERE "LedgerEntry"."invoiceId" is not null;--> statement-breakpoint
+CREATE TABLE `DroppedIndex` (
+	`name` text PRIMARY KEY NOT NULL,
+	`definition` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `LocalValue` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `LostEdit` (
+	`id` text PRIMARY KEY NOT NULL,
+	`table` text NOT NULL,
+	`rowId` text NOT NULL,
+	`lost` text NOT NULL,
+	`kept` text NOT NULL,
+	`editedAt` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `PendingOp` (
@@ -90,9 +104,20 @@ CREATE TABLE `PendingOp` (
 	`updatedAt` integer NOT NULL,
 	`before` text,
 	`createdAt` integer NOT NULL,
+	`tries` integer DEFAULT 0 NOT NULL,
+	`hold` text,
+	`fault` text
+);
+--> statement-breakpoint
+CREATE INDEX `PendingOp_row` ON `PendingOp` (`rowId`);--> statement-breakpoint
+CREATE INDEX `PendingOp_hold` ON `PendingOp` (`hold`) WHERE "PendingOp"."hold" is not null;--> statement-breakpoint
+CREATE TABLE `Photo` (
+	`url` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
 	`tries` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `Photo_queue` ON `Photo` (`state`,`tries`);--> statement-breakpoint
 CREATE TABLE `Book` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

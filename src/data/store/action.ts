@@ -5,6 +5,7 @@ import { patchSchemaOf, tableRules, type Fields } from '@bakinama/core/tables';
 
 import { pendingOps } from '../schema/local';
 import { localValue } from './local-value';
+import { setPhotoState } from './photo-state';
 import { applyChanges, loadRows } from './rows';
 import type { Store, Tx } from './store';
 
@@ -31,46 +32,51 @@ export interface Action {
 
 /** Runs `job` as one transaction that holds its rows, the cached balances and its PendingOps. */
 export function act<R>(store: Store, job: (action: Action) => Promise<R>): Promise<R> {
-  return store.transact(async (tx) => {
-    const actionId = store.newId();
-    const createdAt = store.now();
-    const now = createdAt + (await clockOffset.read(tx));
+  return store.transact((tx) => actIn(store, tx, job));
+}
 
-    async function commit(op: Omit<Op, 'id' | 'fieldTimes'>, after: Row, before?: Row) {
-      await applyChanges(tx, op.table, [{ before, after }]);
-      await tx
-        .insert(pendingOps)
-        .values({ ...op, id: store.newId(), actionId, rowId: after.id, before, createdAt });
-      tx.touch('PendingOp');
-    }
+/** As `act`, inside a transaction that is already open. */
+export async function actIn<R>(store: Store, tx: Tx, job: (action: Action) => Promise<R>) {
+  const actionId = store.newId();
+  const createdAt = store.now();
+  const now = createdAt + (await clockOffset.read(tx));
 
-    async function edit(op: Op['op'], table: TableName, id: string, patch: Fields) {
-      const before = (await loadRows(tx, table, [id])).get(id);
-      if (!before) throw new Error(`There is no ${table} with this id`);
-      const fields = editedFields(table, before, patchSchemaOf(table).parse(patch));
-      if (Object.keys(fields).length === 0) return false;
+  async function commit(op: Omit<Op, 'id' | 'fieldTimes'>, after: Row, before?: Row) {
+    await applyChanges(tx, op.table, [{ before, after }]);
+    await tx
+      .insert(pendingOps)
+      .values({ ...op, id: store.newId(), actionId, rowId: after.id, before, createdAt });
+    tx.touch('PendingOp');
+    const { photoUrl } = op.payload;
+    if (typeof photoUrl === 'string') await setPhotoState(tx, photoUrl, 'unsent');
+  }
 
-      const updatedAt = Math.max(now, before.updatedAt + 1);
-      const { row } = mergeRow(table, before, { ...fields, id, updatedAt });
-      const payload = op === 'delete' ? { id } : { id, ...fields };
-      await commit({ table, op, payload, updatedAt }, row, before);
-      return true;
-    }
+  async function edit(op: Op['op'], table: TableName, id: string, patch: Fields) {
+    const before = (await loadRows(tx, table, [id])).get(id);
+    if (!before) throw new Error(`There is no ${table} with this id`);
+    const fields = editedFields(table, before, patchSchemaOf(table).parse(patch));
+    if (Object.keys(fields).length === 0) return false;
 
-    return job({
-      tx,
-      async create(table, fields) {
-        const payload = recordSchemas[table].parse({ ...fields, id: fields.id ?? store.newId() });
-        const row = wholeRow(table, { ...payload, updatedAt: now });
-        await commit({ table, op: 'upsert', payload, updatedAt: now }, row);
-        return payload.id;
-      },
-      update: (table, id, patch) => edit('upsert', table, id, patch),
-      remove(table, id) {
-        const { deletion } = tableRules[table];
-        if (!deletion) throw new Error(`A ${table} cannot be deleted`);
-        return edit('delete', table, id, deletion);
-      },
-    });
+    const updatedAt = Math.max(now, before.updatedAt + 1);
+    const { row } = mergeRow(table, before, { ...fields, id, updatedAt });
+    const payload = op === 'delete' ? { id } : { id, ...fields };
+    await commit({ table, op, payload, updatedAt }, row, before);
+    return true;
+  }
+
+  return job({
+    tx,
+    async create(table, fields) {
+      const payload = recordSchemas[table].parse({ ...fields, id: fields.id ?? store.newId() });
+      const row = wholeRow(table, { ...payload, updatedAt: now });
+      await commit({ table, op: 'upsert', payload, updatedAt: now }, row);
+      return payload.id;
+    },
+    update: (table, id, patch) => edit('upsert', table, id, patch),
+    remove(table, id) {
+      const { deletion } = tableRules[table];
+      if (!deletion) throw new Error(`A ${table} cannot be deleted`);
+      return edit('delete', table, id, deletion);
+    },
   });
 }

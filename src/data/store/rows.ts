@@ -65,7 +65,7 @@ export async function loadRows(db: Db, table: TableName, ids: string[]): Promise
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Stores whole rows with their derived columns, and leaves the tallies to the caller. */
+/** Stores whole rows with their derived columns. Tallies and the signal are left to the caller. */
 export async function upsertRows(tx: Tx, table: TableName, rows: Row[]): Promise<void> {
   const { columns, formulas, upsert } = layoutOf(table);
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
@@ -79,7 +79,6 @@ export async function upsertRows(tx: Tx, table: TableName, rows: Row[]): Promise
     }
     await tx.connection.query(upsert(batch.length), params);
   }
-  tx.touch(table);
 }
 
 /** The one path by which synced rows change, from a form or a pull. */
@@ -95,4 +94,5 @@ export async function applyChanges(tx: Tx, table: TableName, changes: RowChange[
     await tx.connection.query(`DELETE FROM ${table} ${WITH_IDS}`, [JSON.stringify(erased)]);
   }
   await updateTallies(tx, table, changes);
+  tx.touch(table);
 }

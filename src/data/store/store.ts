@@ -6,8 +6,11 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type SqlConnection } from './connection';
 import { migrate } from './migrate';
 
-/** What a transaction can change: a table, or one local value. */
-export type Topic = TableName | 'PendingOp' | `local:${string}`;
+/**
+ * What a transaction can change: a table, or one local value. `PendingOp` means that ops joined
+ * the queue, and `Delivery` that queued ones were acknowledged, refused, resent or discarded.
+ */
+export type Topic = TableName | 'PendingOp' | 'Delivery' | 'LostEdit' | 'Photo' | `local:${string}`;
 
 /** The database inside `read`. */
 export type Db = SqliteRemoteDatabase & { connection: SqlConnection };

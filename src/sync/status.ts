@@ -1,0 +1,99 @@
+import { countDistinct, eq, inArray } from 'drizzle-orm';
+import { asyncNoop, noop } from 'es-toolkit/function';
+import { createStore } from 'zustand/vanilla';
+
+import { lostEdits, pendingOps, photos } from '@/data/schema/local';
+import { clockOffset } from '@/data/store/action';
+import type { Db, Store, Topic } from '@/data/store/store';
+
+import { isQueueEmpty } from './queue';
+import { isRepairDue, lastSyncAt, lastVerification, restoreProgress } from './stored';
+import type { SyncStatus } from './types';
+
+/** A clock that is out by less than this is not worth a notice or a question. */
+const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+
+/** Whether the clock reads earlier than at the last sync, as after the battery was taken out. */
+export function hasClockGoneBack(status: SyncStatus, now: number): boolean {
+  if (status.lastSyncAt === null) return false;
+  // A clock that was ahead at the last sync and has been put right has not gone back.
+  const wasAheadMs = Math.max(0, status.clockAheadMs ?? 0);
+  return now < status.lastSyncAt - wasAheadMs - CLOCK_TOLERANCE_MS;
+}
+
+async function countRefused(db: Db): Promise<number> {
+  const [row] = await db
+    .select({ actions: countDistinct(pendingOps.actionId) })
+    .from(pendingOps)
+    .where(eq(pendingOps.hold, 'refused'));
+  return row?.actions ?? 0;
+}
+
+function countUnsentPhotos(db: Db): Promise<number> {
+  return db.$count(photos, inArray(photos.state, ['unsent', 'unsure', 'refused']));
+}
+
+/** Whether removing the account's data from this phone could lose any of it. */
+export async function hasUnsentWork(db: Db): Promise<boolean> {
+  return !(await isQueueEmpty(db)) || (await countUnsentPhotos(db)) > 0 || isRepairDue.read(db);
+}
+
+async function readClockAhead(db: Db): Promise<number | null> {
+  const offset = await clockOffset.read(db);
+  return Math.abs(offset) > CLOCK_TOLERANCE_MS ? -offset : null;
+}
+
+/** Counts only the ops that are new to it, so that a save costs the same behind any backlog. */
+function createPendingCounter() {
+  let actions = 0;
+  let lastSeq = 0;
+  async function countNew(db: Db): Promise<number> {
+    const [row] = await db.connection.query(
+      'SELECT count(DISTINCT actionId), max(seq) FROM PendingOp WHERE seq > ?',
+      [lastSeq],
+    );
+    actions += Number(row?.[0]);
+    lastSeq = Number(row?.[1] ?? lastSeq);
+    return actions;
+  }
+  function countAll(db: Db): Promise<number> {
+    actions = 0;
+    lastSeq = 0;
+    return countNew(db);
+  }
+  return { countNew, countAll };
+}
+
+type Source = [Topic, (db: Db) => Promise<Partial<SyncStatus>>];
+
+/** Reads the status from the database, and keeps it true after each commit until `stop`. */
+export async function watchStatus(store: Store) {
+  const { countNew, countAll } = createPendingCounter();
+  const sources: Source[] = [
+    ['Delivery', async (db) => ({ pending: await countAll(db), refused: await countRefused(db) })],
+    ['PendingOp', async (db) => ({ pending: await countNew(db) })],
+    ['Photo', async (db) => ({ unsentPhotos: await countUnsentPhotos(db) })],
+    ['LostEdit', async (db) => ({ lostEdits: await db.$count(lostEdits) })],
+    [lastSyncAt.topic, async (db) => ({ lastSyncAt: await lastSyncAt.read(db) })],
+    [clockOffset.topic, async (db) => ({ clockAheadMs: await readClockAhead(db) })],
+    [lastVerification.topic, async (db) => ({ verification: await lastVerification.read(db) })],
+    [isRepairDue.topic, async (db) => ({ isRepairing: await isRepairDue.read(db) })],
+    [restoreProgress.topic, async (db) => ({ restore: await restoreProgress.read(db) })],
+  ];
+
+  async function readFrom(db: Db, some: Source[]) {
+    const values: Partial<SyncStatus> = {};
+    for (const [, read] of some) Object.assign(values, await read(db));
+    return values;
+  }
+
+  const initial = { activity: 'idle', ...(await store.read((db) => readFrom(db, sources))) };
+  const status = createStore(() => initial as SyncStatus);
+  const stop = store.onChange((topics) => {
+    const changed = sources.filter(([topic]) => topics.has(topic));
+    if (changed.length === 0) return;
+    // Set inside the job, so that any later job sees it. A failed read is mended by the next.
+    store.read(async (db) => status.setState(await readFrom(db, changed))).catch(noop);
+  });
+  return { status, stop, whenFresh: () => store.read(asyncNoop) };
+}
