@@ -5,7 +5,7 @@ import { createAccountApi, type AccountApi } from '@/api/account-api';
 import { authorised } from '@/api/authorised';
 import type { Clock } from '@/api/clock';
 import { createHttp, type Http } from '@/api/http';
-import { hasUnsentWork } from '@/sync/status';
+import { hasUnsentWork, readStatus } from '@/sync/status';
 import { createSync } from '@/sync/sync';
 
 import { dataNameOf, openData } from './account-data';
@@ -70,8 +70,8 @@ export async function openSession(parts: SessionParts): Promise<OpenSession> {
       http.close();
       await stop();
       // Queued together, so that no save can slip in between.
-      const [isUnsent] = await Promise.all([store.read(hasUnsentWork), store.close()]);
-      return { hasUnsentWork: isUnsent };
+      const [status] = await Promise.all([store.read(readStatus), store.close()]);
+      return { hasUnsentWork: hasUnsentWork(status) };
     },
     revoke(other) {
       const keeper = { current: () => tokens, renew: remember, expire: asyncNoop };

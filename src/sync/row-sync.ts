@@ -36,7 +36,7 @@ export function createRowSync(store: Store, link: Link): RowSync {
 
   async function verify() {
     let remaining = await compareWithServer(store, link);
-    if (remaining?.length) {
+    if (remaining?.length && !hasRepaired) {
       await repair();
       await pullChanges(store, link);
       remaining = await compareWithServer(store, link);

@@ -6,12 +6,17 @@ import { lostEdits, pendingOps, photos } from '@/data/schema/local';
 import { clockOffset } from '@/data/store/action';
 import type { Db, Store, Topic } from '@/data/store/store';
 
-import { isQueueEmpty } from './queue';
 import { isRepairDue, lastSyncAt, lastVerification, restoreProgress } from './stored';
 import type { SyncStatus } from './types';
 
 /** A clock that is out by less than this is not worth a notice or a question. */
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+
+/** Whether removing the account's data from this phone could lose any of it. */
+export function hasUnsentWork(status: SyncStatus): boolean {
+  const { pending, unsentPhotos, isRepairing, verification } = status;
+  return pending > 0 || unsentPhotos > 0 || isRepairing || verification?.outcome === 'differs';
+}
 
 /** Whether the clock reads earlier than at the last sync, as after the battery was taken out. */
 export function hasClockGoneBack(status: SyncStatus, now: number): boolean {
@@ -31,11 +36,6 @@ async function countRefused(db: Db): Promise<number> {
 
 function countUnsentPhotos(db: Db): Promise<number> {
   return db.$count(photos, inArray(photos.state, ['unsent', 'unsure', 'refused']));
-}
-
-/** Whether removing the account's data from this phone could lose any of it. */
-export async function hasUnsentWork(db: Db): Promise<boolean> {
-  return !(await isQueueEmpty(db)) || (await countUnsentPhotos(db)) > 0 || isRepairDue.read(db);
 }
 
 async function readClockAhead(db: Db): Promise<number | null> {
@@ -66,10 +66,9 @@ function createPendingCounter() {
 
 type Source = [Topic, (db: Db) => Promise<Partial<SyncStatus>>];
 
-/** Reads the status from the database, and keeps it true after each commit until `stop`. */
-export async function watchStatus(store: Store) {
+function createSources(): Source[] {
   const { countNew, countAll } = createPendingCounter();
-  const sources: Source[] = [
+  return [
     ['Delivery', async (db) => ({ pending: await countAll(db), refused: await countRefused(db) })],
     ['PendingOp', async (db) => ({ pending: await countNew(db) })],
     ['Photo', async (db) => ({ unsentPhotos: await countUnsentPhotos(db) })],
@@ -80,20 +79,28 @@ export async function watchStatus(store: Store) {
     [isRepairDue.topic, async (db) => ({ isRepairing: await isRepairDue.read(db) })],
     [restoreProgress.topic, async (db) => ({ restore: await restoreProgress.read(db) })],
   ];
+}
 
-  async function readFrom(db: Db, some: Source[]) {
-    const values: Partial<SyncStatus> = {};
-    for (const [, read] of some) Object.assign(values, await read(db));
-    return values;
-  }
+async function readFrom(db: Db, sources: Source[]) {
+  const values: Partial<SyncStatus> = {};
+  for (const [, read] of sources) Object.assign(values, await read(db));
+  return values;
+}
 
-  const initial = { activity: 'idle', ...(await store.read((db) => readFrom(db, sources))) };
-  const status = createStore(() => initial as SyncStatus);
-  const stop = store.onChange((topics) => {
+export async function readStatus(db: Db, sources = createSources()): Promise<SyncStatus> {
+  return { activity: 'idle', ...(await readFrom(db, sources)) } as SyncStatus;
+}
+
+/** Reads the status, and keeps it true after each commit. */
+export async function watchStatus(store: Store) {
+  const sources = createSources();
+  const initial = await store.read((db) => readStatus(db, sources));
+  const status = createStore(() => initial);
+  store.onChange((topics) => {
     const changed = sources.filter(([topic]) => topics.has(topic));
     if (changed.length === 0) return;
-    // Set inside the job, so that any later job sees it. A failed read is mended by the next.
+    // Set inside the job, so that any later job sees it. It fails only if the store has closed.
     store.read(async (db) => status.setState(await readFrom(db, changed))).catch(noop);
   });
-  return { status, stop, whenFresh: () => store.read(asyncNoop) };
+  return { status, whenFresh: () => store.read(asyncNoop) };
 }

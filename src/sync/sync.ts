@@ -1,7 +1,7 @@
 import type { AccountApi } from '@/api/account-api';
 import type { Clock } from '@/api/clock';
 import { troubleOf } from '@/api/errors';
-import type { Store } from '@/data/store/store';
+import type { Store, Topic } from '@/data/store/store';
 import type { Devices } from '@/device/devices';
 
 import { createLink } from './link';
@@ -9,6 +9,7 @@ import { createPhotoSync } from './photo-sync';
 import { createRowSync } from './row-sync';
 import { createRunner } from './runner';
 import { watchStatus } from './status';
+import { cursor, lastSyncAt } from './stored';
 import type { Photos, Sync } from './types';
 
 /** Lets the screen read the new balance before the push reads the queue. */
@@ -30,10 +31,15 @@ interface RunningSync {
   stop(): Promise<void>;
 }
 
+/** A batch or a page got through, so a failure after it is retried soon, not ever later. */
+function showsProgress(topics: ReadonlySet<Topic>): boolean {
+  return topics.has('Delivery') || (topics.has(cursor.topic) && !topics.has(lastSyncAt.topic));
+}
+
 /** Decides when rows and photos sync. The first run waits for a `nudge`. */
 export async function createSync(parts: SyncParts): Promise<RunningSync> {
   const { store, api, clock, devices } = parts;
-  const { status, whenFresh, stop: stopWatching } = await watchStatus(store);
+  const { status, whenFresh } = await watchStatus(store);
   const rowSync = createRowSync(store, createLink(api, clock));
   const needsSignIn = () => status.getState().activity === 'needsSignIn';
 
@@ -61,6 +67,8 @@ export async function createSync(parts: SyncParts): Promise<RunningSync> {
 
   let cancelRunAfterWrite: (() => void) | undefined;
   const stopHearingWrites = store.onChange((topics) => {
+    if (showsProgress(topics)) rows.forgetFailures();
+    if (topics.has('Photo')) photoRunner.forgetFailures();
     if (!topics.has('PendingOp')) return;
     cancelRunAfterWrite ??= clock.after(AFTER_WRITE_MS, () => {
       cancelRunAfterWrite = undefined;
@@ -90,7 +98,6 @@ export async function createSync(parts: SyncParts): Promise<RunningSync> {
       stopHearingNetwork();
       cancelRunAfterWrite?.();
       await Promise.all([rows.stop(), photoRunner.stop()]);
-      stopWatching();
     },
   };
 }
