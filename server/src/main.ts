@@ -31,8 +31,7 @@ async function main(): Promise<void> {
   log.info({ url: listener.url }, 'Listening');
 }
 
-main().catch((error: NodeJS.ErrnoException) => {
-  const cause = error.cause instanceof Error ? error.cause : error;
-  console.error(`The server cannot start (see docs/server.md):\n${cause.message || error.code}`);
+main().catch((error: Error) => {
+  console.error(`The server cannot start (see docs/server.md):\n${error.message}`);
   process.exit(1);
 });

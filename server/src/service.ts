@@ -19,7 +19,10 @@ interface Service {
 
 /** The API on a migrated database, ready for an entry point to put on a port. */
 export async function openService(settings: Settings, outlets: Outlets): Promise<Service> {
-  await applyMigrations(settings.DATABASE_URL);
+  await applyMigrations(settings.DATABASE_URL).catch((error) => {
+    const { message, code }: NodeJS.ErrnoException = error.cause ?? error;
+    throw new Error(`DATABASE_URL: ${message || code}`);
+  });
 
   const log = createLog(settings.LOG_LEVEL);
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
