@@ -4,6 +4,10 @@ export function randomPhone() {
   return `+88017${String(randomInt(1e8)).padStart(8, '0')}`;
 }
 
+export function otherCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
+
 /** A bare HTTP client of the API at `url`, which shares no code with the app's. */
 export function apiAt(url, lastCode) {
   /** Sends a string or bytes as they are, and any other `body` as JSON. */
@@ -19,7 +23,7 @@ export function apiAt(url, lastCode) {
       body: isRaw ? body : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
-    const isJson = response.headers.get('Content-Type')?.includes('json');
+    const isJson = method !== 'HEAD' && response.headers.get('Content-Type')?.includes('json');
     const { status } = response;
     return { status, headers: response.headers, body: isJson ? JSON.parse(`${bytes}`) : bytes };
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const T0 = Date.parse('2027-01-15T10:00:00+06:00');
-export const dated = { date: T0, day: '2027-01-15' };
+const dated = { date: T0, day: '2027-01-15' };
 export const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
 
 export function upsert(table, payload, updatedAt = T0) {
@@ -69,4 +69,44 @@ export async function ownerWithShop(api) {
   await owner.push(shop.ops);
   const rows = async (table) => (await owner.pull()).body.changes[table] ?? [];
   return { ...owner, ...shop, rows };
+}
+
+/** Creates one row of each table that a small shop lacks, with values at the edges of their range. */
+export function everyOtherRecord({ shop, book, entry, invoice }) {
+  const sale = invoice({ runningNo: 999_999_999 });
+  const credit = entry({ invoiceId: sale.id, date: -8.64e15, day: '0001-01-01', note: '' });
+  const before = { type: 'credit', purpose: 'debt', amountPaisa: 1, ...dated, deleted: false };
+  const productId = randomUUID();
+  const create = (table, fields) => upsert(table, { id: randomUUID(), ...fields });
+  return [
+    create('Product', {
+      id: productId,
+      shopId: shop.id,
+      name: 'চাল',
+      unit: 'কেজি',
+      buyPricePaisa: 0,
+      sellPricePaisa: 999_999_999_00,
+      lowStockAt: 0.001,
+      deleted: false,
+    }),
+    create('Invoice', sale),
+    create('LedgerEntry', credit),
+    create('EntryEdit', {
+      entryId: credit.id,
+      kind: 'edit',
+      before,
+      after: { ...before, note: null },
+      ...dated,
+    }),
+    create('CashEntry', {
+      bookId: book.id,
+      direction: 'in',
+      category: 'null',
+      amountPaisa: 1,
+      date: 8.64e15,
+      day: '9999-12-31',
+      deleted: true,
+    }),
+    create('StockMove', { productId, qtyDelta: -999_999_998.999, reason: 'adjust', ...dated }),
+  ];
 }
