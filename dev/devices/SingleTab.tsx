@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { loadFonts } from '@/theme/fonts';
+
 const LOCK = 'bakinama-tab';
 /** A reloaded page can wait this long for the lock of the page that it replaces. */
 const HANDOVER_MS = 500;
@@ -19,7 +21,7 @@ export function SingleTab({ children }: SingleTabProps) {
       setIsOnlyTab(true);
       return unmounted.promise;
     });
-    const timer = setTimeout(() => setHasWaited(true), HANDOVER_MS);
+    const timer = setTimeout(() => loadFonts().finally(() => setHasWaited(true)), HANDOVER_MS);
     return () => {
       clearTimeout(timer);
       unmounted.resolve();
@@ -29,7 +31,14 @@ export function SingleTab({ children }: SingleTabProps) {
   if (isOnlyTab) return children;
   if (!hasWaited) return null;
   return (
-    <main style={{ margin: 'auto', padding: 24, font: '18px/1.6 sans-serif', textAlign: 'center' }}>
+    <main
+      style={{
+        margin: 'auto',
+        padding: 24,
+        font: '18px/1.6 NotoSansBengali_400Regular',
+        textAlign: 'center',
+      }}
+    >
       <p lang="bn">বাকিনামা অন্য একটি ট্যাবে খোলা আছে। সেটি বন্ধ করলেই এখানে চালু হবে।</p>
       <p lang="en">Bakinama is open in another tab. Close that tab and it starts here.</p>
     </main>

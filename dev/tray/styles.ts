@@ -1,7 +1,8 @@
 /** Dark and monospaced, so that nobody takes the tray for a part of the app. */
 export const TRAY_CSS = `
 #dev-tray { position: fixed; inset: 0 0 auto; z-index: 100000; display: flex; flex-direction: column;
-  align-items: center; pointer-events: none; color: #f1f5f9; font: 13px/1.6 ui-monospace, monospace }
+  align-items: center; pointer-events: none; color: #f1f5f9;
+  font: 13px/1.6 ui-monospace, monospace, NotoSansBengali_400Regular }
 #dev-tray > * { background: #1e293b; border: 0; border-radius: 0 0 8px 8px; box-sizing: border-box }
 #dev-tray > button { pointer-events: auto; width: 56px; height: 8px; padding: 0; cursor: pointer }
 #dev-tray > button:hover, #dev-tray > button[aria-expanded=true] { height: 24px }

@@ -30,12 +30,17 @@ function connect(database: SQLiteDatabase): SqlConnection {
   /** The least recently used comes first. */
   const statements = new Map<string, SQLiteStatement>();
 
+  async function discard(sql: string) {
+    const finalizing = statements.get(sql)?.finalizeAsync();
+    statements.delete(sql);
+    // Finalizing frees the statement, and then repeats the error of its last run.
+    await finalizing?.catch(() => undefined);
+  }
+
   async function keepNewest(count: number) {
-    for (const [sql, statement] of statements) {
+    for (const sql of statements.keys()) {
       if (statements.size <= count) return;
-      statements.delete(sql);
-      // Finalizing frees the statement, and then repeats the error of its last run.
-      await statement.finalizeAsync().catch(() => undefined);
+      await discard(sql);
     }
   }
 
@@ -50,8 +55,14 @@ function connect(database: SQLiteDatabase): SqlConnection {
   return {
     async query(sql, params) {
       const statement = await prepare(sql);
-      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-      return result.getAllAsync();
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+        return await result.getAllAsync();
+      } catch (error) {
+        // In a browser, the statement would raise this error again on its next run.
+        await discard(sql);
+        throw error;
+      }
     },
     exec: (sql) => database.execAsync(sql),
     async close() {
