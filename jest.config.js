@@ -1,16 +1,35 @@
 process.env.TZ = 'Asia/Dhaka';
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const roots = ['<rootDir>/test'];
+
+/** Runs the production entry point as this platform's bundle would. */
+function phone(platform) {
+  const babel = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    overrides: [{ test: './src', plugins: ['./test/phone/require-context.js'] }],
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    testMatch: ['**/*.test.tsx'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babel] },
+    transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|standard-navigation|uuid)'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.ts'],
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/test'],
+      roots,
       testMatch: ['**/*.test.ts'],
       transform: { '\\.tsx?$': '@swc/jest' },
-      moduleNameMapper,
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
+    phone('android'),
+    phone('ios'),
   ],
 };
