@@ -5,7 +5,7 @@ import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits'
 import { tidy } from '../text';
 import { problemKey, typedField, type InputProblem } from './problems';
 
-export const nameInput = typedField((typed) => {
+export const nameInput = typedField<string>((typed) => {
   const name = tidy(typed).replace(/\s+/g, ' ');
   if (/^(\s|\u200c|\u200d)*$/.test(name)) return { problem: 'nameBlank' };
   return name.length > MAX_NAME_LENGTH ? { problem: 'nameTooLong' } : { value: name };
@@ -13,7 +13,7 @@ export const nameInput = typedField((typed) => {
 
 /** Text that may be left empty, which stores null. */
 function optionalText(maxLength: number, tooLong: InputProblem) {
-  return typedField((typed) => {
+  return typedField<string | null>((typed) => {
     const text = tidy(typed);
     return text.length > maxLength ? { problem: tooLong } : { value: text || null };
   });

@@ -1,3 +1,7 @@
 import type { Catalog } from '../catalog';
 
-export const books = {} as const satisfies Catalog;
+export const books = {
+  ledger: { bn: 'বাকির খাতা', en: 'Credit book' },
+  cash: { bn: 'দোকানের ক্যাশ', en: 'Shop cash' },
+  personal: { bn: 'ব্যক্তিগত হিসাব', en: 'Personal book' },
+} as const satisfies Catalog;

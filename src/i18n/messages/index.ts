@@ -4,6 +4,7 @@ import { backup } from './backup';
 import { books } from './books';
 import { calculator } from './calculator';
 import { cash } from './cash';
+import { categories } from './categories';
 import { common } from './common';
 import { contacts } from './contacts';
 import { documents } from './documents';
@@ -20,6 +21,7 @@ import { reminders } from './reminders';
 import { reports } from './reports';
 import { shops } from './shops';
 import { stock } from './stock';
+import { terms } from './terms';
 
 export const catalogs = {
   account,
@@ -28,6 +30,7 @@ export const catalogs = {
   books,
   calculator,
   cash,
+  categories,
   common,
   contacts,
   documents,
@@ -44,4 +47,5 @@ export const catalogs = {
   reports,
   shops,
   stock,
+  terms,
 };

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { useWording } from '@/providers/WordingProvider';
+
+import { Notice } from './Notice';
+import { Spinner } from './Spinner';
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Shows a read's result, or that it is loading, or that it failed. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  const { t } = useWording();
+  if (query.error) {
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        title={t('common.readFailed')}
+        message={t('common.recordsAreSafe')}
+        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+      />
+    );
+  }
+  return query.data === undefined ? <Spinner /> : children(query.data);
+}

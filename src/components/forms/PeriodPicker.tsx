@@ -1,0 +1,109 @@
+import { periodAround, shiftPeriod, type Period, type PeriodKind } from '@bakinama/core/days';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { periodName } from '@/i18n/period-name';
+import { useToday } from '@/providers/contexts';
+import { useWording } from '@/providers/WordingProvider';
+
+import { Button } from '../ui/Button';
+import { Choices } from '../ui/Choices';
+import { CalendarSheet } from './CalendarSheet';
+import { DayPicker } from './DayPicker';
+import { Stepper } from './Stepper';
+
+const kindLabels = {
+  day: 'common.day',
+  month: 'common.month',
+  year: 'common.year',
+  all: 'common.allTime',
+  custom: 'common.customRange',
+} as const;
+
+interface PeriodProps {
+  value: Period;
+  onChange(period: Period): void;
+}
+
+/** Moving one end past the other takes it along, so the range is never backwards. */
+function RangeEnds({ value, onChange }: PeriodProps) {
+  const { t } = useWording();
+  const { kind, from, to } = value;
+  return (
+    <View className="flex-row flex-wrap gap-2 pb-1">
+      <View className="grow basis-32">
+        <DayPicker
+          label={t('common.from')}
+          value={from}
+          onChange={(day) => onChange({ kind, from: day, to: day > to ? day : to })}
+        />
+      </View>
+      <View className="grow basis-32">
+        <DayPicker
+          label={t('common.to')}
+          value={to}
+          onChange={(day) => onChange({ kind, from: day < from ? day : from, to: day })}
+        />
+      </View>
+    </View>
+  );
+}
+
+function PeriodStepper({ value, onChange }: PeriodProps) {
+  const wording = useWording();
+  const { t } = wording;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Stepper
+      previousLabel={t('common.previous')}
+      nextLabel={t('common.next')}
+      onStep={(steps) => onChange(shiftPeriod(value, steps))}
+    >
+      <Button
+        variant="plain"
+        icon="calendar-outline"
+        label={periodName(wording, value)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CalendarSheet
+          title={t('common.date')}
+          value={value.from}
+          onChange={(day) => onChange(periodAround(value.kind, day))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Stepper>
+  );
+}
+
+interface PeriodPickerProps extends PeriodProps {
+  kinds?: PeriodKind[];
+}
+
+/** Chips for the kind of period, over the way to choose which one. Keep its value in `usePeriod`. */
+export function PeriodPicker({
+  kinds = ['day', 'month', 'year', 'all', 'custom'],
+  ...period
+}: PeriodPickerProps) {
+  const { t } = useWording();
+  const today = useToday();
+  const { kind, from, to } = period.value;
+  const anchor = from <= today && today <= to ? today : from;
+  return (
+    <View>
+      <Choices
+        scrolls
+        label={t('common.period')}
+        options={kinds.map((value) => ({ value, label: t(kindLabels[value]) }))}
+        value={kind}
+        onChange={(chosen) => period.onChange(periodAround(chosen, anchor))}
+      />
+      {kind === 'custom' ? (
+        <RangeEnds {...period} />
+      ) : (
+        kind !== 'all' && <PeriodStepper {...period} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+
+import { categories } from './messages/categories';
+
+export type BuiltInCategory = keyof typeof categories;
+
+function isBuiltIn(category: string): category is BuiltInCategory {
+  return Object.hasOwn(categories, category);
+}
+
+/** A cash entry stores a built-in category by its key, and the user's own as it was typed. */
+export function categoryName(t: TFunction, category: string): string {
+  return isBuiltIn(category) ? t(`categories.${category}`) : category;
+}
