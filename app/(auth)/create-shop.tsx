@@ -1,0 +1,1 @@
+export { FirstShopScreen as default } from '@/features/shops/FirstShopScreen';
