@@ -29,7 +29,8 @@ export function createAccountApi(send: Http['send']) {
         isPatient,
         read: readJson(pullReply),
       }),
-    digest: () => send({ method: 'GET', path: '/sync/digest', read: readJson(digestReply) }),
+    digest: (isPatient: boolean) =>
+      send({ method: 'GET', path: '/sync/digest', isPatient, read: readJson(digestReply) }),
     checkHealth: () => send({ method: 'GET', path: '/health', read: (reply) => reply.text() }),
     uploadPhoto: (bytes: Uint8Array) =>
       send({

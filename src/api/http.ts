@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit/util';
 import type { ZodType } from 'zod';
 
 import type { Network } from '@/device/devices';
+import { untilAborted } from '@/device/until-aborted';
 
 import type { Clock } from './clock';
 import { ApiError } from './errors';
@@ -80,7 +81,9 @@ export function createHttp(network: Pick<Network, 'apiUrl' | 'fetch'>, clock: Cl
       });
       running.add(controller);
       try {
-        return await exchange(call, controller.signal);
+        // Not every fetch gives up on a body that it has begun to read.
+        const givenUp = untilAborted(controller.signal).then(() => Promise.reject());
+        return await Promise.race([exchange(call, controller.signal), givenUp]);
       } catch (error) {
         if (error instanceof ApiError) throw error;
         throw new ApiError(hasTimedOut ? 'timedOut' : 'offline');

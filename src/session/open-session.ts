@@ -63,7 +63,7 @@ export async function openSession(parts: SessionParts): Promise<OpenSession> {
   if (!tokens) sync.status.setState({ activity: 'needsSignIn' });
 
   return {
-    session: { account, store, sync, photos },
+    session: { key: store.newId(), account, store, sync, photos },
     api,
     hasTokens: () => tokens !== null,
     async close() {

@@ -106,7 +106,6 @@ export function createSessions(devices: SessionDevices, clock: Clock = systemClo
     }
     await writeTokens(devices.secrets, { deviceId, accountId: account.id }, tokens);
     await record({ account });
-    await open(account);
   }
 
   async function signOut() {
@@ -143,7 +142,9 @@ export function createSessions(devices: SessionDevices, clock: Clock = systemClo
     state,
     start: () => turns.runExclusive(start),
     requestCode: api.requestCode,
-    signIn: (credentials, locale) => turns.runExclusive(() => signIn(credentials, locale)),
+    // After a failure, `start` opens the expired account again, if there was one.
+    signIn: (credentials, locale) =>
+      turns.runExclusive(() => signIn(credentials, locale).finally(start)),
     continueOffline: () => state.setState({ isExpired: false }),
     askToSignIn: () => state.setState({ isExpired: current !== null && !current.hasTokens() }),
     signOut: () => turns.runExclusive(signOut),

@@ -20,6 +20,8 @@ export interface Account {
 
 /** One account, open on this phone. */
 export interface Session {
+  /** New each time a session opens, even for the same account. */
+  key: string;
   account: Account;
   store: Store;
   sync: Sync;

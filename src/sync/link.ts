@@ -1,14 +1,15 @@
 import { MAX_PULL_ROWS, MAX_PUSH_OPS } from '@bakinama/core/limits';
 import type { DigestReply, Op, PullReply, PushReply } from '@bakinama/core/protocol';
+import { clamp } from 'es-toolkit/math';
 
 import type { AccountApi } from '@/api/account-api';
 import type { Clock } from '@/api/clock';
 import { failedWith } from '@/api/errors';
 
-/** Sizes shrink by this after a time-out, and grow by it after a quick reply. */
+/** Sizes shrink by this after a time-out, and grow by at most this after a quick reply. */
 const STEP = 4;
-/** So quick that a step more still fits the time-out. */
-const QUICK_MS = 3000;
+/** Sizes grow until a call takes about this long, which is well inside the time-out. */
+const TARGET_MS = 8000;
 /** A page never ends inside one push's rows, so asking for fewer than this gains little. */
 const FEWEST_ROWS = 320;
 /** Keeps the attempt that follows each save cheap while the server cannot be reached. */
@@ -30,6 +31,21 @@ export function createLink(api: AccountApi, clock: Clock): Link {
   let batchSize = MAX_PUSH_OPS;
   let pageSize = MAX_PULL_ROWS;
 
+  function grown(size: number, startedAt: number): number {
+    return Math.ceil(size * clamp(TARGET_MS / (clock.now() - startedAt), 1, STEP));
+  }
+
+  /** For a reply that cannot shrink. If a tiny one gets through, it only needs more time. */
+  async function withPatience<T>(call: (isPatient: boolean) => Promise<T>): Promise<T> {
+    try {
+      return await call(false);
+    } catch (error) {
+      if (!failedWith(error, 'timedOut')) throw error;
+      await api.checkHealth();
+      return call(true);
+    }
+  }
+
   return {
     batchSize: () => batchSize,
     halveBatch(sent) {
@@ -41,10 +57,7 @@ export function createLink(api: AccountApi, clock: Clock): Link {
       const startedAt = clock.now();
       try {
         const reply = await api.push(ops, isLongAction);
-        const wasQuick = clock.now() - startedAt < QUICK_MS;
-        if (wasQuick && ops.length * 2 >= batchSize) {
-          batchSize = Math.min(MAX_PUSH_OPS, ops.length * STEP);
-        }
+        batchSize = clamp(grown(ops.length, startedAt), batchSize, MAX_PUSH_OPS);
         return reply;
       } catch (error) {
         if (failedWith(error, 'timedOut')) batchSize = Math.ceil(ops.length / STEP);
@@ -56,20 +69,18 @@ export function createLink(api: AccountApi, clock: Clock): Link {
     },
     async pull(since, mostRows) {
       const limit = Math.min(pageSize, mostRows);
+      const call = (isPatient: boolean) => api.pull(since, limit, isPatient);
       const startedAt = clock.now();
       try {
-        const page = await api.pull(since, limit, false);
-        if (page.hasMore && clock.now() - startedAt < QUICK_MS) pageSize = limit * STEP;
+        const page = await (limit > FEWEST_ROWS ? call(false) : withPatience(call));
+        if (page.hasMore) pageSize = grown(limit, startedAt);
         return page;
       } catch (error) {
-        if (!failedWith(error, 'timedOut')) throw error;
-        pageSize = Math.max(FEWEST_ROWS, Math.floor(limit / STEP));
-        if (limit > FEWEST_ROWS) throw error;
-        // If a tiny reply gets through, the connection works and this page just needs longer.
-        await api.checkHealth();
-        return api.pull(since, limit, true);
+        if (failedWith(error, 'timedOut'))
+          pageSize = Math.max(FEWEST_ROWS, Math.ceil(limit / STEP));
+        throw error;
       }
     },
-    digest: api.digest,
+    digest: () => withPatience(api.digest),
   };
 }

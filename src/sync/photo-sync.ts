@@ -2,7 +2,7 @@ import { asc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { AccountApi } from '@/api/account-api';
 import type { Clock } from '@/api/clock';
-import { ApiError, refusalOf } from '@/api/errors';
+import { ApiError, failedWith, refusalOf } from '@/api/errors';
 import { photos, type Photo } from '@/data/schema/local';
 import { setPhotoState } from '@/data/store/photo-state';
 import type { Db, Store } from '@/data/store/store';
@@ -89,14 +89,14 @@ export function createPhotoSync(parts: PhotoSyncParts): { photos: Photos; runner
 
   /** Downloads go first, because a screen waits for them. */
   async function transferAll() {
-    const notFound = new Map<string, unknown>();
+    const failed = new Map<string, unknown>();
     for (;;) {
       await whenRowsAreIdle();
-      const url = [...wanted.keys()].findLast((each) => !notFound.has(each));
+      const url = [...wanted.keys()].findLast((each) => !failed.has(each));
       if (url) {
         await download(url).catch((error: unknown) => {
-          if (refusalOf(error)?.status !== 404) throw error;
-          notFound.set(url, error);
+          if (failedWith(error, 'offline', 'needsSignIn')) throw error;
+          failed.set(url, error);
           answer(url);
         });
         continue;
@@ -105,8 +105,8 @@ export function createPhotoSync(parts: PhotoSyncParts): { photos: Photos; runner
       if (!photo) break;
       await upload(photo);
     }
-    // The phone that took the photo may not have sent it yet, so the run is retried.
-    const [error] = notFound.values();
+    // A 404 is retried too: the phone that took the photo may not have sent it yet.
+    const [error] = failed.values();
     if (error) throw error;
   }
 

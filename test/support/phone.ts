@@ -63,17 +63,19 @@ export function createPhone(server, time, devices = createNodeDevices(server.url
   function launch() {
     const life = { stepsLeft: Infinity, isDead: false, listeners: new Set() };
     life.death = new Promise((resolve) => (life.end = resolve));
-    life.kill = (step) => {
+    life.kill = () => {
       life.isDead = true;
-      life.end(step);
+      life.end();
     };
 
     function mortal(device) {
       const calls = Object.entries(device).map(([name, call]) => [
         name,
         (...values) => {
-          if (life.stepsLeft-- <= 0) life.kill(name);
-          return life.isDead ? never() : call(...values);
+          if (life.stepsLeft-- <= 0) life.kill();
+          if (life.isDead) return never();
+          if (name === 'exec') life.isInTransaction = !/^(COMMIT|ROLLBACK)/.test(values[0]);
+          return call(...values);
         },
       ]);
       return Object.fromEntries(calls);
@@ -127,12 +129,11 @@ export function createPhone(server, time, devices = createNodeDevices(server.url
     get isDead() {
       return app.isDead;
     },
-    /** Resolves at the kill, with the name of the device call that it came before. */
-    get death() {
-      return app.death;
+    get isInTransaction() {
+      return app.isInTransaction;
     },
     /** Lets time pass until the work has ended or the app is killed. */
-    finish: (work) => time.until(Promise.race([work, app.death.then(() => undefined)])),
+    finish: (work) => time.until(Promise.race([work, app.death])),
     /** Kills the running app, if there is one, and starts it again. */
     start() {
       app?.kill();

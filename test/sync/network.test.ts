@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { act } from '@/data/store/action';
 import { hasClockGoneBack } from '@/sync/status';
 
-import { lines } from '../support/phone';
+import { lines, never } from '../support/phone';
 import { openAccount, requestsTo, slowLine, time } from './setup';
 
 const HOUR = 3_600_000;
@@ -36,6 +36,32 @@ test('saves made offline do not put the next retry off', async () => {
   await time.pass(2000);
 
   expect(phone.status.pending).toBe(0);
+});
+
+test('behind a backlog, the attempt after an offline save carries only a small batch', async () => {
+  const { phone, credit } = await openAccount();
+  phone.line = lines.offline;
+  for (let count = 0; count < 300; count++) await credit(phone, 1);
+  await time.pass(1000);
+
+  await credit(phone, 1);
+  await time.pass(1000);
+
+  expect([phone.requests.at(-1).ops.length, phone.status.pending]).toEqual([64, 301]);
+});
+
+test('batches grow again after a time-out, even when every reply takes seconds', async () => {
+  const { phone, credit } = await openAccount();
+  phone.line = never;
+  await credit(phone, 1);
+  await time.pass(16_000);
+  for (let count = 0; count < 300; count++) await credit(phone, 1);
+
+  phone.line = (request, deliver) => time.sleep(4000).then(() => deliver());
+  await phone.sync();
+
+  expect(phone.status.pending).toBe(0);
+  expect(requestsTo(phone, '/sync/push').length).toBeLessThan(12);
 });
 
 test('a retry waits as long as a 429 asks', async () => {
@@ -77,10 +103,7 @@ test.each([
 
 test('the time-out covers a body that stalls after its headers', async () => {
   const { phone } = await openAccount();
-  phone.line = async ({ signal }) => {
-    const start = (body) => signal.addEventListener('abort', () => body.error(signal.reason));
-    return new Response(new ReadableStream({ start }));
-  };
+  phone.line = async () => new Response(new ReadableStream());
   const startedAt = time.now;
 
   await phone.sync();

@@ -15,7 +15,7 @@ export const clockOffset = localValue('clockOffset', 0);
 /** One thing that the user did. Its writes commit together, and reach the server together. */
 export interface Action {
   tx: Tx;
-  /** Returns the new row's id, which is made here unless it is given. */
+  /** Returns the row's id, which is made here unless it is given. A row that exists is left. */
   create<T extends TableName>(
     table: T,
     fields: Omit<NewRecord<T>, 'id'> & { id?: string },
@@ -68,6 +68,7 @@ export async function actIn<R>(store: Store, tx: Tx, job: (action: Action) => Pr
     tx,
     async create(table, fields) {
       const payload = recordSchemas[table].parse({ ...fields, id: fields.id ?? store.newId() });
+      if (fields.id && (await loadRows(tx, table, [payload.id])).size > 0) return payload.id;
       const row = wholeRow(table, { ...payload, updatedAt: now });
       await commit({ table, op: 'upsert', payload, updatedAt: now }, row);
       return payload.id;
