@@ -4,7 +4,7 @@ import type { OperatorMail, SmsSender } from '@bakinama/server/outlets/outlets';
 /** Where a real gateway cuts a Bengali message. */
 const SMS_UNITS = 70;
 
-export interface ReceivedSms {
+interface ReceivedSms {
   to: string;
   text: string;
   at: number;

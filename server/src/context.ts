@@ -1,3 +1,4 @@
+import type { InTurn } from './account/turns';
 import type { Database } from './db/database';
 import type { KeyedHash } from './hashes';
 import type { Log } from './log';
@@ -12,4 +13,5 @@ export interface Context extends Outlets {
   log: Log;
   limits: Limits;
   hash: KeyedHash;
+  inTurn: InTurn;
 }

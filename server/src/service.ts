@@ -1,5 +1,6 @@
 import type { Express } from 'express';
 
+import { createTurns } from './account/turns';
 import { applyMigrations, openDatabase } from './db/database';
 import { sweepExpired } from './db/sweep';
 import { createKeyedHash } from './hashes';
@@ -33,7 +34,7 @@ export async function openService(settings: Settings, outlets: Outlets): Promise
   }, SWEEP_EVERY_MS);
 
   return {
-    app: createApp({ ...outlets, settings, db, log, limits, hash }),
+    app: createApp({ ...outlets, settings, db, log, limits, hash, inTurn: createTurns() }),
     log,
     close() {
       clearInterval(sweeper);

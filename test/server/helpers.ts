@@ -1,6 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { Client } from 'pg';
+
 import { createScratchDatabase } from '../../dev/server/database';
+import { runSql } from '../support/server';
 
 const opened = [];
 
@@ -19,6 +22,21 @@ export async function scratchDatabaseUrl() {
   const { url, drop } = await createScratchDatabase();
   opened.push({ close: drop });
   return url;
+}
+
+/** Makes every write to `table` wait, until the function that it returns is called. */
+export async function holdWrites(connectionString, table) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  opened.push({ close: () => client.end() });
+  await client.query(`BEGIN; LOCK "${table}" IN SHARE MODE`);
+  return () => client.query('ROLLBACK');
+}
+
+export async function heldWrites(connectionString) {
+  const waiting = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return (await runSql(connectionString, waiting)).length;
 }
 
 /** Waits for as long as the test may run. */

@@ -1,6 +1,7 @@
 import { randomPhone } from '../support/api';
+import { smallShop } from '../support/ops';
 import { startServerOn, startTestServer } from '../support/server';
-import { forThisTest, until } from './helpers';
+import { forThisTest, heldWrites, holdWrites, until } from './helpers';
 
 const start = (settings) => forThisTest(startTestServer({ LOG_LEVEL: 'silent', ...settings }));
 const phone = '+8801712345678';
@@ -95,4 +96,16 @@ test("one account's sync calls do not limit another's", async () => {
   const [busy, other] = [await server.signIn(), await server.signIn()];
   const statuses = await statusesOf([busy, busy, busy, other], (owner) => owner.pull());
   expect(statuses).toEqual([200, 200, 429, 200]);
+});
+
+test("one account's waiting pushes leave connections for another", async () => {
+  const server = await start({ DATABASE_POOL_SIZE: 3 });
+  const [busy, other] = [await server.signIn(), await server.signIn()];
+  const release = await holdWrites(server.databaseUrl, 'Shop');
+  const pushes = Promise.all(Array.from({ length: 10 }, () => busy.push(smallShop().ops)));
+  await until(async () => (await heldWrites(server.databaseUrl)) >= 2);
+
+  expect((await other.pull()).status).toBe(200);
+  await release();
+  expect((await pushes).map(({ status }) => status)).toEqual(Array(10).fill(200));
 });

@@ -2,11 +2,9 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 
-import { Client } from 'pg';
-
 import { ownerWithShop, upsert } from '../support/ops';
-import { runSql, startServerOn } from '../support/server';
-import { forThisTest, scratchDatabaseUrl, until } from './helpers';
+import { startServerOn } from '../support/server';
+import { forThisTest, heldWrites, holdWrites, scratchDatabaseUrl, until } from './helpers';
 
 /** A way to the database that can be cut, as a restart would cut it. */
 async function startRelay(databaseUrl) {
@@ -37,17 +35,12 @@ test('the server outlives repeated losses of its database, in the middle of a pu
   const owner = await ownerWithShop(server);
   const health = async () => (await server.call('GET', '/health')).status;
 
-  const blocker = new Client({ connectionString: url });
-  await forThisTest(blocker.connect().then(() => ({ close: () => blocker.end() })));
-  const waiting = `SELECT FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event = 'relation'`;
-
   for (const round of [1, 2, 3]) {
     const contact = { ...owner.contact, name: `Round ${round}` };
     const ops = [upsert('Contact', contact, 2e12 + round), upsert('LedgerEntry', owner.entry())];
-    await blocker.query('BEGIN; LOCK "LedgerEntry" IN SHARE MODE');
+    const release = await holdWrites(url, 'LedgerEntry');
     const halfWritten = owner.push(ops);
-    await until(async () => (await runSql(url, waiting)).length > 0);
+    await until(async () => (await heldWrites(url)) > 0);
     expect(await health()).toBe(200);
 
     relay.setUp(false);
@@ -55,7 +48,7 @@ test('the server outlives repeated losses of its database, in the middle of a pu
     expect(await health()).toBe(503);
     expect((await server.refresh(owner.refreshToken)).status).toBe(500);
 
-    await blocker.query('ROLLBACK');
+    await release();
     relay.setUp(true);
     expect(await health()).toBe(200);
     expect(await owner.rows('Contact')).not.toMatchObject([contact]);

@@ -1,36 +1,24 @@
-import { notFound } from '@bakinama/core/api/refusal';
-import { readImageType } from '@bakinama/core/api/requests';
 import { MAX_PHOTO_BYTES } from '@bakinama/core/limits';
-import { and, eq } from 'drizzle-orm';
 import { Router } from 'express';
 
-import { withAccountLock } from '../account/accounts';
 import type { Context } from '../context';
-import { photos } from '../db/schema/accounts';
-import { sha256 } from '../hashes';
 import { rawBody } from '../http/bodies';
 import { limitAccount, requireCaller } from '../http/guards';
+import { loadPhoto, storePhoto } from './photos';
 
 export function mediaRoutes(context: Context): Router {
-  const { db } = context;
+  const { db, inTurn } = context;
   return Router()
     .use('/media', requireCaller(context), limitAccount(context))
     .post('/media', rawBody(MAX_PHOTO_BYTES), async (request, response) => {
       const { ownerId } = response.locals;
       const bytes: Buffer = request.body ?? Buffer.alloc(0);
-      const photo = { ownerId, contentType: readImageType(bytes), sha256: sha256(bytes), bytes };
-      await withAccountLock(db, ownerId, (tx) =>
-        tx.insert(photos).values(photo).onConflictDoNothing(),
-      );
-      response.status(201).json({ url: `/media/${photo.sha256}` });
+      const hash = await inTurn(ownerId, () => storePhoto(db, ownerId, bytes));
+      response.status(201).json({ url: `/media/${hash}` });
     })
     .get(/^\/media\/([0-9a-f]{64})$/, async (request, response) => {
       const { ownerId } = response.locals;
-      const [photo] = await db
-        .select()
-        .from(photos)
-        .where(and(eq(photos.ownerId, ownerId), eq(photos.sha256, String(request.params[0]))));
-      if (!photo) throw notFound();
+      const photo = await inTurn(ownerId, () => loadPhoto(db, ownerId, String(request.params[0])));
       response.type(photo.contentType).send(photo.bytes);
     });
 }

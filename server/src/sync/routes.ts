@@ -11,17 +11,21 @@ import { pull } from './pull';
 import { push } from './push';
 
 export function syncRoutes(context: Context): Router {
-  const { db } = context;
+  const { db, inTurn } = context;
   return Router()
     .use('/sync', requireCaller(context), limitAccount(context))
     .post('/sync/push', jsonBody(MAX_PUSH_BYTES), async (request, response) => {
-      response.json(await push(db, response.locals.ownerId, readPush(request.body)));
+      const { ownerId } = response.locals;
+      const ops = readPush(request.body);
+      response.json(await inTurn(ownerId, () => push(db, ownerId, ops)));
     })
     .get('/sync/pull', async (request, response) => {
-      const page = await pull(db, response.locals.ownerId, readPullQuery(request.query));
-      response.type('json').send(page);
+      const { ownerId } = response.locals;
+      const query = readPullQuery(request.query);
+      response.type('json').send(await inTurn(ownerId, () => pull(db, ownerId, query)));
     })
     .get('/sync/digest', async (_request, response) => {
-      response.json(await digest(db, response.locals.ownerId));
+      const { ownerId } = response.locals;
+      response.json(await inTurn(ownerId, () => digest(db, ownerId)));
     });
 }
