@@ -1,9 +1,8 @@
-import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 
+import { invoiceTotals } from '../invoice';
 import { MAX_PUSH_OPS } from '../limits';
 import type { Row } from '../merge';
-import { linePaisa } from '../money';
 import { opSchema, type Op } from '../protocol';
 import { recordSchemas, type NewRecord, type TableName } from '../records';
 import { patchSchemaOf, tableRules, type Fields } from '../tables';
@@ -44,9 +43,9 @@ function invalid(input: unknown, field: string | undefined): BadOp {
 
 /** An invoice is never edited, so no merge can excuse figures that disagree. */
 function wrongInvoiceFigure(invoice: NewRecord<'Invoice'>): string | undefined {
-  const subtotal = sumBy(invoice.lines, (line) => linePaisa(line.qty, line.unitPricePaisa));
-  if (invoice.totalPaisa !== subtotal - invoice.discountPaisa) return 'totalPaisa';
-  return invoice.paidPaisa > invoice.totalPaisa ? 'paidPaisa' : undefined;
+  const { totalPaisa, duePaisa } = invoiceTotals(invoice);
+  if (invoice.totalPaisa !== totalPaisa) return 'totalPaisa';
+  return duePaisa < 0 ? 'paidPaisa' : undefined;
 }
 
 /** Only a create says where a row belongs or when it was made. */

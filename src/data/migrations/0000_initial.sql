@@ -71,8 +71,10 @@ CREATE TABLE `LedgerEntry` (
 	`searchKey` text
 );
 --> statement-breakpoint
-CREATE INDEX `LedgerEntry_contact` ON `LedgerEntry` (`contactId`,`deleted`,`day`,`date`,`id`,`signedPaisa`);--> statement-breakpoint
+CREATE INDEX `LedgerEntry_contact` ON `LedgerEntry` (`contactId`,`deleted`,`day`,`date`,`id`,`signedPaisa`,`purpose`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_book` ON `LedgerEntry` (`bookId`,`day`,`purpose`,`signedPaisa`);--> statement-breakpoint
+CREATE INDEX `LedgerEntry_note` ON `LedgerEntry` (`bookId`,`day`,`date`,`searchKey`) WHERE "LedgerEntry"."searchKey" is not null;--> statement-breakpoint
+CREATE INDEX `LedgerEntry_amount` ON `LedgerEntry` (`amountPaisa`,`bookId`,`day`,`date`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_invoice` ON `LedgerEntry` (`invoiceId`) WHERE "LedgerEntry"."invoiceId" is not null;--> statement-breakpoint
 CREATE TABLE `DroppedIndex` (
 	`name` text PRIMARY KEY NOT NULL,
@@ -171,7 +173,8 @@ CREATE TABLE `Invoice` (
 	`costPaisa` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `Invoice_shop` ON `Invoice` (`shopId`,`day`,`date`);--> statement-breakpoint
+CREATE INDEX `Invoice_shop` ON `Invoice` (`shopId`,`day`,`date`,`id`);--> statement-breakpoint
+CREATE INDEX `Invoice_kind` ON `Invoice` (`shopId`,`kind`,`day`,`date`,`id`,`status`,`totalPaisa`,`costPaisa`);--> statement-breakpoint
 CREATE INDEX `Invoice_number` ON `Invoice` (`shopId`,`runningNo`);--> statement-breakpoint
 CREATE TABLE `Product` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -189,7 +192,7 @@ CREATE TABLE `Product` (
 	`stockThousandths` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `Product_shop` ON `Product` (`shopId`,`searchKey`);--> statement-breakpoint
+CREATE INDEX `Product_shop` ON `Product` (`shopId`,`deleted`,`searchKey`,`id`);--> statement-breakpoint
 CREATE TABLE `StockMove` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -204,5 +207,5 @@ CREATE TABLE `StockMove` (
 	`deltaThousandths` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `StockMove_product` ON `StockMove` (`productId`,`date`,`deltaThousandths`);--> statement-breakpoint
+CREATE INDEX `StockMove_product` ON `StockMove` (`productId`,`date`,`id`,`deltaThousandths`);--> statement-breakpoint
 CREATE INDEX `StockMove_invoice` ON `StockMove` (`invoiceId`) WHERE "StockMove"."invoiceId" is not null;

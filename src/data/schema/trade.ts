@@ -26,7 +26,9 @@ export const products = sqliteTable(
     soundKey: text().notNull(),
     stockThousandths: integer().notNull().default(0),
   },
-  (product) => [index('Product_shop').on(product.shopId, product.searchKey)],
+  (product) => [
+    index('Product_shop').on(product.shopId, product.deleted, product.searchKey, product.id),
+  ],
 );
 
 export const stockMoves = sqliteTable(
@@ -44,7 +46,7 @@ export const stockMoves = sqliteTable(
     deltaThousandths: integer().notNull(),
   },
   (move) => [
-    index('StockMove_product').on(move.productId, move.date, move.deltaThousandths),
+    index('StockMove_product').on(move.productId, move.date, move.id, move.deltaThousandths),
     index('StockMove_invoice').on(move.invoiceId).where(isNotNull(move.invoiceId)),
   ],
 );
@@ -69,7 +71,18 @@ export const invoices = sqliteTable(
     costPaisa: integer().notNull(),
   },
   (invoice) => [
-    index('Invoice_shop').on(invoice.shopId, invoice.day, invoice.date),
+    index('Invoice_shop').on(invoice.shopId, invoice.day, invoice.date, invoice.id),
+    // The last three let a period's profit be added up without reading any invoice's lines.
+    index('Invoice_kind').on(
+      invoice.shopId,
+      invoice.kind,
+      invoice.day,
+      invoice.date,
+      invoice.id,
+      invoice.status,
+      invoice.totalPaisa,
+      invoice.costPaisa,
+    ),
     index('Invoice_number').on(invoice.shopId, invoice.runningNo),
   ],
 );
