@@ -3,6 +3,7 @@ import type { InputProblem } from '@bakinama/core/input/problems';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_AMOUNT_PAISA,
+  MAX_INVOICE_LINES,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
 } from '@bakinama/core/limits';
@@ -15,6 +16,7 @@ export const problemLimits = {
   maxName: MAX_NAME_LENGTH,
   maxAddress: MAX_ADDRESS_LENGTH,
   maxNote: MAX_NOTE_LENGTH,
+  maxLines: MAX_INVOICE_LINES,
   codeLength: CODE_LENGTH,
 };
 
