@@ -65,8 +65,14 @@ export const ledgerEntries = sqliteTable(
       entry.date,
       entry.id,
       entry.signedPaisa,
+      entry.purpose,
     ),
     index('LedgerEntry_book').on(entry.bookId, entry.day, entry.purpose, entry.signedPaisa),
+    // A search of the whole book reads these two instead of the table.
+    index('LedgerEntry_note')
+      .on(entry.bookId, entry.day, entry.date, entry.searchKey)
+      .where(isNotNull(entry.searchKey)),
+    index('LedgerEntry_amount').on(entry.amountPaisa, entry.bookId, entry.day, entry.date),
     index('LedgerEntry_invoice').on(entry.invoiceId).where(isNotNull(entry.invoiceId)),
   ],
 );

@@ -15,6 +15,8 @@ export const clockOffset = localValue('clockOffset', 0);
 /** One thing that the user did. Its writes commit together, and reach the server together. */
 export interface Action {
   tx: Tx;
+  /** When the user did it, by the phone's own clock. */
+  createdAt: number;
   /** Returns the row's id, which is made here unless it is given. A row that exists is left. */
   create<T extends TableName>(
     table: T,
@@ -66,6 +68,7 @@ export async function actIn<R>(store: Store, tx: Tx, job: (action: Action) => Pr
 
   return job({
     tx,
+    createdAt,
     async create(table, fields) {
       const payload = recordSchemas[table].parse({ ...fields, id: fields.id ?? store.newId() });
       if (fields.id && (await loadRows(tx, table, [payload.id])).size > 0) return payload.id;

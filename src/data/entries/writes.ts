@@ -1,0 +1,119 @@
+import { dayOf, type Day } from '@bakinama/core/days';
+import { signedPaisa } from '@bakinama/core/money';
+import type { EntryValues, NewRecord } from '@bakinama/core/records';
+import { eq } from 'drizzle-orm';
+
+import { contacts, type EntryEdit } from '../schema/ledger';
+import { act, type Action } from '../store/action';
+import { loadRows } from '../store/rows';
+import type { Db, Store } from '../store/store';
+import { isLoan, oppositeType } from './kinds';
+
+export type NewEntry = Omit<NewRecord<'LedgerEntry'>, 'id' | 'bookId' | 'deleted'>;
+export type EntryPatch = Partial<Omit<EntryValues, 'deleted'>>;
+
+export interface PostedEntry {
+  id: string;
+  contactId: string;
+  /** The contact's balance once it is saved. */
+  balancePaisa: number;
+  /** The payment date that the entry cleared, if it did. */
+  clearedPayDate: Day | null;
+}
+
+export interface SavedEntry extends PostedEntry {
+  /** The entry that holds the part which was paid at once. */
+  paidNowId: string | null;
+}
+
+async function readAccount(db: Db, contactId: string) {
+  const { bookId, balancePaisa, nextPayDate } = contacts;
+  const account = await db
+    .select({ bookId, balancePaisa, nextPayDate })
+    .from(contacts)
+    .where(eq(contacts.id, contactId))
+    .get();
+  if (!account) throw new Error('There is no Contact with this id');
+  return account;
+}
+
+/** Adds an entry to its contact's book, as part of a larger action. */
+export async function postEntry(action: Action, entry: NewEntry): Promise<PostedEntry> {
+  const { contactId } = entry;
+  const { bookId, balancePaisa: before, nextPayDate } = await readAccount(action.tx, contactId);
+  const id = await action.create('LedgerEntry', { ...entry, bookId, deleted: false });
+  const balancePaisa = before + signedPaisa(entry);
+
+  // A date left from a settled debt would make the new one overdue at once.
+  const startsDebt =
+    isLoan(entry) && balancePaisa !== 0 && Math.sign(balancePaisa) !== Math.sign(before);
+  const clears = startsDebt && nextPayDate !== null && nextPayDate < dayOf(action.createdAt);
+  if (clears) await action.update('Contact', contactId, { nextPayDate: null });
+  return { id, contactId, balancePaisa, clearedPayDate: clears ? nextPayDate : null };
+}
+
+/** Saves an entry and, in the same action, the part of it that was paid at once. */
+export function addEntry(store: Store, entry: NewEntry, paidNowPaisa = 0): Promise<SavedEntry> {
+  return act(store, async (action) => {
+    const posted = await postEntry(action, entry);
+    if (paidNowPaisa === 0) return { ...posted, paidNowId: null };
+
+    const { id: paidNowId, balancePaisa } = await postEntry(action, {
+      ...entry,
+      type: oppositeType(entry.type),
+      amountPaisa: paidNowPaisa,
+      note: null,
+      photoUrl: null,
+    });
+    return { ...posted, balancePaisa, paidNowId };
+  });
+}
+
+async function loadEntry(db: Db, id: string) {
+  const entry = (await loadRows(db, 'LedgerEntry', [id])).get(id);
+  if (!entry) throw new Error('There is no LedgerEntry with this id');
+  return entry as typeof entry & NewRecord<'LedgerEntry'>;
+}
+
+/** Changes an entry, and appends its values before and after to its history. */
+async function revise(
+  action: Action,
+  id: string,
+  kind: EntryEdit['kind'],
+  patch: Partial<EntryValues> = {},
+): Promise<void> {
+  const before = await loadEntry(action.tx, id);
+  if (before.invoiceId) throw new Error('An entry posted by an invoice changes only through it');
+  const hasChanged = await (kind === 'delete'
+    ? action.remove('LedgerEntry', id)
+    : action.update('LedgerEntry', id, patch));
+  if (!hasChanged) return;
+
+  const after = await loadEntry(action.tx, id);
+  const date = action.createdAt;
+  await action.create('EntryEdit', { entryId: id, kind, before, after, date, day: dayOf(date) });
+}
+
+export function editEntry(store: Store, id: string, patch: EntryPatch): Promise<void> {
+  return act(store, (action) => revise(action, id, 'edit', patch));
+}
+
+export function deleteEntry(store: Store, id: string): Promise<void> {
+  return act(store, (action) => revise(action, id, 'delete'));
+}
+
+export function restoreEntry(store: Store, id: string): Promise<void> {
+  return act(store, (action) => revise(action, id, 'restore', { deleted: false }));
+}
+
+/** Takes back all that `addEntry` did. A payment date that was set since then stays. */
+export function undoEntry(store: Store, saved: SavedEntry): Promise<void> {
+  const { id, paidNowId, contactId, clearedPayDate } = saved;
+  return act(store, async (action) => {
+    await revise(action, id, 'delete');
+    if (paidNowId) await revise(action, paidNowId, 'delete');
+    if (clearedPayDate && !(await readAccount(action.tx, contactId)).nextPayDate) {
+      await action.update('Contact', contactId, { nextPayDate: clearedPayDate });
+    }
+  });
+}
