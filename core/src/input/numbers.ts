@@ -27,11 +27,15 @@ function readDecimal(text: string): Reading<{ number: Big; decimals: number }> {
   return { value: { number, decimals: fraction.length } };
 }
 
+/** Reads a number of any size and precision, with or without a sign for taka. */
+export function readTaka(typed: string): Reading<{ number: Big; decimals: number }> {
+  const text = plain(typed).replace(CURRENCY_BEFORE, '').replace(CURRENCY_AFTER, '');
+  return text === '' ? { problem: 'amountEmpty' } : readDecimal(text);
+}
+
 /** Reads typed taka as paisa. Zero is read; whether it is allowed is the field's rule. */
 export function readAmount(typed: string): Reading<number> {
-  const text = plain(typed).replace(CURRENCY_BEFORE, '').replace(CURRENCY_AFTER, '');
-  if (text === '') return { problem: 'amountEmpty' };
-  const reading = readDecimal(text);
+  const reading = readTaka(typed);
   if ('problem' in reading) return reading;
   if (reading.value.decimals > 2) return { problem: 'amountDecimals' };
   const paisa = reading.value.number.times(100);
