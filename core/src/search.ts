@@ -1,3 +1,4 @@
+import { soundOfSpelling, soundOfTitle, type Sound } from './sounds';
 import { toLatinDigits } from './text';
 
 /** The form in which search compares text. What the user typed is stored unchanged beside it. */
@@ -10,36 +11,59 @@ export function searchKey(text: string): string {
     .trim();
 }
 
-/** Letters of both scripts that sound alike, under the consonant that stands for them. */
-const SOUNDS = {
-  k: 'কখkqc',
-  g: 'গঘg',
-  s: 'চছশষসs',
-  j: 'জঝযjz',
-  t: 'টঠতথৎt',
-  d: 'ডঢদধd',
-  n: 'ঙঞণনংn',
-  p: 'পp',
-  f: 'ফf',
-  b: 'বভbv',
-  m: 'মm',
-  r: 'রঋৃr',
-  l: 'লl',
-  h: 'হh',
-};
+/** Endings that are written both joined and apart: Nuruddin and নূর উদ্দিন. */
+const ENDING = /(\S+?) ?(udd?in|ull?ah?|u[zj]+aman|[ুউ](?:দ্দ[িী]ন|ল্লাহ?|জ্জামান))(?= |$)/g;
 
-const soundOf = new Map(
-  Object.entries(SOUNDS).flatMap(([sound, letters]) =>
-    [...letters].map((letter) => [letter, sound]),
-  ),
-);
+/** The words of a key, with `Md.Rahim`, `মোঃরহিম` and `Al-Amin` taken apart. */
+function spacedKey(text: string): string {
+  return searchKey(text.replace(/[.,:ঃ/(-]/g, '$& '));
+}
 
-/** The consonant skeleton of a name, the same across scripts and spellings. */
+function withEndingApart(_whole: string, stem: string, ending: string): string {
+  return `${stem} ${stem}${ending} ${ending.replace(/^ু/, 'উ')}`;
+}
+
+/** The sound of each word of a name, as ` skeleton:voiced `. Search it with `searchTerms`. */
 export function soundKey(text: string): string {
-  return searchKey(text)
-    .replace(/ph/g, 'f')
-    .replace(/ch+/g, 's')
-    .replace(/([kgjtdbs])h/g, '$1')
-    .replace(/[^\s\d]/gu, (letter) => soundOf.get(letter) ?? '')
-    .replace(/([a-z])\1+/g, '$1');
+  const sounds = spacedKey(text)
+    .replace(ENDING, withEndingApart)
+    .split(' ')
+    .map((word) => soundOfTitle(word) ?? soundOfSpelling(word));
+  return ` ${sounds.map(({ skeleton, voiced }) => `${skeleton}:${voiced}`).join(' ')} `;
+}
+
+/** One typed word, as the pieces of text to look for in keys. */
+export interface SearchTerm {
+  /** In a search key. */
+  spelling: string;
+  /** In a sound key, from the closest likeness to the loosest, which the others imply. */
+  sounds: string[];
+}
+
+function soundPieces({ skeleton, voiced }: Sound): string[] {
+  return skeleton === '' ? [] : [`:${voiced} `, ` ${skeleton}:`, `:${voiced}`, ` ${skeleton}`];
+}
+
+/** Longer than any name with its address. It bounds the query that a pasted page would make. */
+const MAX_TERMS = 8;
+
+/** What to look for in keys. A match holds every term, in any order. */
+export function searchTerms(typed: string): SearchTerm[] {
+  const words = spacedKey(typed).split(' ').filter(Boolean).slice(0, MAX_TERMS);
+  return words.map((spelling, index) => {
+    // The last word may be unfinished: "most" on the way to Mostafa is not the title Mst.
+    const mayGoOn = index === words.length - 1 && /^(most|মো|মো[ছস]া)$/.test(spelling);
+    const title = mayGoOn ? undefined : soundOfTitle(spelling);
+    return { spelling, sounds: soundPieces(title ?? soundOfSpelling(spelling)) };
+  });
+}
+
+const MIN_PHONE_DIGITS = 3;
+
+/** Typed text as part of a phone number without Bangladesh's 88, or null if it cannot be one. */
+export function phonePart(typed: string): string | null {
+  const digits = searchKey(typed).replace(/ /g, '');
+  if (!/^\d+$/.test(digits)) return null;
+  const part = digits.replace(/^00(?=[1-9]\d{3})/, '').replace(/^88(?=0\d)/, '');
+  return part.length >= MIN_PHONE_DIGITS || part.startsWith('0') ? part : null;
 }

@@ -33,12 +33,16 @@ CREATE TABLE `Contact` (
 	`deleted` integer NOT NULL,
 	`searchKey` text NOT NULL,
 	`soundKey` text NOT NULL,
+	`addressKey` text,
+	`addressSoundKey` text,
 	`balancePaisa` integer DEFAULT 0 NOT NULL,
 	`lastEntryDay` text,
 	`activeAt` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `Contact_recent` ON `Contact` (`bookId`,`activeAt`);--> statement-breakpoint
+CREATE INDEX `Contact_recent` ON `Contact` (`bookId`,`activeAt`,`id`);--> statement-breakpoint
+CREATE INDEX `Contact_name` ON `Contact` (`bookId`,`searchKey`,`id`);--> statement-breakpoint
+CREATE INDEX `Contact_balance` ON `Contact` (`bookId`,`balancePaisa`,`id`,`archived`,`deleted`);--> statement-breakpoint
 CREATE TABLE `EntryEdit` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

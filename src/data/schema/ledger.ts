@@ -29,12 +29,24 @@ export const contacts = sqliteTable(
     // Derived on this phone.
     searchKey: text().notNull(),
     soundKey: text().notNull(),
+    addressKey: text(),
+    addressSoundKey: text(),
     balancePaisa: integer().notNull().default(0),
     lastEntryDay: text(),
     /** The instant of the last entry, or of the last change to a contact that has none. */
     activeAt: integer().notNull().default(0),
   },
-  (contact) => [index('Contact_recent').on(contact.bookId, contact.activeAt)],
+  (contact) => [
+    index('Contact_recent').on(contact.bookId, contact.activeAt, contact.id),
+    index('Contact_name').on(contact.bookId, contact.searchKey, contact.id),
+    index('Contact_balance').on(
+      contact.bookId,
+      contact.balancePaisa,
+      contact.id,
+      contact.archived,
+      contact.deleted,
+    ),
+  ],
 );
 
 export const ledgerEntries = sqliteTable(

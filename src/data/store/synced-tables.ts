@@ -29,7 +29,11 @@ const nameKeys = {
 };
 
 const derivations: { [T in TableName]?: Record<string, (row: NewRecord<T>) => SqlValue> } = {
-  Contact: nameKeys,
+  Contact: {
+    ...nameKeys,
+    addressKey: ({ address }) => (address ? searchKey(address) : null),
+    addressSoundKey: ({ address }) => (address ? soundKey(address) : null),
+  },
   Product: nameKeys,
   Invoice: {
     costPaisa: ({ lines }) => sumBy(lines, (line) => linePaisa(line.qty, line.unitCostPaisa)),

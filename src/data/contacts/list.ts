@@ -1,0 +1,121 @@
+import type { Day } from '@bakinama/core/days';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  lt,
+  ne,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import { pick } from 'es-toolkit/object';
+
+import { PAGE_SIZE, pageOf, type Page } from '../page';
+import { contacts, type Contact } from '../schema/ledger';
+import type { Book } from '../schema/shops';
+import type { SqlValue } from '../store/connection';
+import type { Db } from '../store/store';
+import { isArchived, isListed } from './conditions';
+
+export const contactSorts = ['recent', 'name', 'balance'] as const;
+export const contactFilters = ['all', 'owesMe', 'iOwe', 'overdue', 'archived'] as const;
+
+export type ContactSort = (typeof contactSorts)[number];
+export type ContactFilter = (typeof contactFilters)[number];
+
+export interface ContactListing {
+  book: Pick<Book, 'id' | 'kind'>;
+  sort: ContactSort;
+  filter: ContactFilter;
+  today: Day;
+}
+
+const summaryFields = [
+  'id',
+  'name',
+  'role',
+  'phone',
+  'photoUrl',
+  'address',
+  'nextPayDate',
+  'archived',
+  'deleted',
+  'balancePaisa',
+  'lastEntryDay',
+] as const;
+
+/** What a row of a list shows. */
+export type ContactSummary = Pick<Contact, (typeof summaryFields)[number]>;
+export const summaryColumns = pick(getTableColumns(contacts), summaryFields);
+
+/** The values by which the last row of a page was ordered. */
+export type ContactCursor = SqlValue[];
+
+interface Order {
+  by: (Column | SQL)[];
+  direction: typeof asc;
+}
+
+/** A page of the contacts that meet `condition`. The id settles ties in their order. */
+export async function readOrderedPage(
+  db: Db,
+  condition: SQL | undefined,
+  { by, direction }: Order,
+  cursor: ContactCursor | null,
+): Promise<Page<ContactSummary, ContactCursor>> {
+  const order = [...by, contacts.id];
+  const rows = await db
+    .select({ ...summaryColumns, place: sql<string>`json_array${order}` })
+    .from(contacts)
+    .where(
+      and(
+        condition,
+        cursor ? sql`${order} ${sql.raw(direction === asc ? '>' : '<')} ${cursor}` : undefined,
+      ),
+    )
+    .orderBy(...order.map(direction))
+    .limit(PAGE_SIZE);
+  return pageOf(rows, ({ place }) => JSON.parse(place) as ContactCursor);
+}
+
+const { balancePaisa, nextPayDate } = contacts;
+
+function conditionOf({ book, filter, today }: ContactListing): SQL | undefined {
+  switch (filter) {
+    case 'all':
+      return isListed;
+    case 'owesMe':
+      return and(isListed, gt(balancePaisa, 0));
+    case 'iOwe':
+      return and(isListed, lt(balancePaisa, 0));
+    case 'overdue':
+      // In a personal book, a date on money that the owner owes counts too.
+      return and(
+        isListed,
+        (book.kind === 'personal' ? ne : gt)(balancePaisa, 0),
+        lt(nextPayDate, today),
+      );
+    case 'archived':
+      return isArchived;
+  }
+}
+
+function orderOf({ sort, filter }: ContactListing): Order {
+  switch (sort) {
+    case 'recent':
+      return { by: [contacts.activeAt], direction: desc };
+    case 'name':
+      return { by: [contacts.searchKey], direction: asc };
+    case 'balance':
+      return { by: [balancePaisa], direction: filter === 'iOwe' ? asc : desc };
+  }
+}
+
+export function readContactPage(db: Db, listing: ContactListing, cursor: ContactCursor | null) {
+  const condition = and(eq(contacts.bookId, listing.book.id), conditionOf(listing));
+  return readOrderedPage(db, condition, orderOf(listing), cursor);
+}
