@@ -11,9 +11,9 @@ const KEEP_AFTER_MS = 200;
 
 /** Reads a form's draft once, as the form opens. `data` is null if there is none. */
 export function useStoredDraft<Typed>(key: string) {
-  const { store, account } = useSession();
+  const { store, key: sessionKey } = useSession();
   return useQuery({
-    queryKey: [account.id, 'draft', key, useId()],
+    queryKey: [sessionKey, 'draft', key, useId()],
     queryFn: () => store.read(draftOf<Typed>(key).read),
     gcTime: 0,
   });

@@ -23,9 +23,9 @@ export function useRead<T>(
   { key, topics, keepPrevious }: ReadOptions,
   read: (db: Db) => PromiseLike<T>,
 ) {
-  const { store, account } = useSession();
+  const { store, key: sessionKey } = useSession();
   return useQuery<T>({
-    queryKey: [account.id, ...key],
+    queryKey: [sessionKey, ...key],
     queryFn: () => store.read(read),
     meta: { topics },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -41,9 +41,9 @@ export function usePagedRead<Item, Cursor>(
   { key, topics, keepPrevious }: ReadOptions,
   readPage: (db: Db, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ) {
-  const { store, account } = useSession();
+  const { store, key: sessionKey } = useSession();
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
-    queryKey: [account.id, ...key],
+    queryKey: [sessionKey, ...key],
     queryFn: ({ pageParam }) => store.read((db) => readPage(db, pageParam as Cursor | null)),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,

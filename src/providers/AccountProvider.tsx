@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { readSettings } from '@/data/settings';
 import type { Db } from '@/data/store/store';
 import { readWorkspace, workspaceTopics } from '@/data/workspace';
+import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useForeground } from '@/hooks/use-foreground';
 import type { Session } from '@/session/types';
 import { dismissToast } from '@/stores/feedback';
@@ -50,13 +51,14 @@ export function AccountProvider({ children }: PropsWithChildren) {
   }, [session]);
 
   const { data: account } = useQuery({
-    queryKey: [session?.account.id, 'account', isRestoring],
+    queryKey: [session?.key, 'account', isRestoring],
     queryFn: session && !isRestoring ? () => session.store.read(readAccount) : skipToken,
     meta: { topics: ['User', ...workspaceTopics] },
     throwOnError: true,
   });
   useAccountLocale(session?.store, account?.settings);
   useForeground(() => session?.sync.nudge());
+  useReminderSchedule();
 
   function stage(): Stage {
     if (!session || isExpired) return 'signIn';

@@ -15,7 +15,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Keeps cached reads in step with a session. The returned function stops, and forgets them. */
-export function followSession({ store, account }: Session): () => void {
+export function followSession({ store, key }: Session): () => void {
   const stop = store.onChange((changed) => {
     const isOutdated = (query: Query) =>
       query.meta?.topics.some((topic) => changed.has(topic)) ?? false;
@@ -27,7 +27,7 @@ export function followSession({ store, account }: Session): () => void {
   });
   return () => {
     stop();
-    queryClient.removeQueries({ queryKey: [account.id] });
+    queryClient.removeQueries({ queryKey: [key] });
   };
 }
 
