@@ -8,6 +8,8 @@ import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import type { SyncStatus } from '@/sync/types';
 
+import { pendingLabel } from './pending-label';
+
 function lookOf({ activity, pending, refused }: SyncStatus): { icon: IconName; tone: Tone } {
   if (refused > 0 || activity === 'needsSignIn')
     return { icon: 'cloud-alert-outline', tone: 'red' };
@@ -26,7 +28,7 @@ export function BackupBadge() {
   const count = status.pending;
   return (
     <Touchable
-      aria-label={count > 0 ? t('backup.pending', { count }) : t('backup.nothingPending')}
+      aria-label={pendingLabel(t, status)}
       onPress={() => router.navigate('/backup')}
       className="h-12 min-w-12 flex-row items-center justify-center gap-1 px-2"
     >

@@ -1,21 +1,47 @@
 import { useStore } from 'zustand';
 
+import { Banner } from '@/components/feedback/Banner';
 import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Screen } from '@/components/layout/Screen';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
+import { SignOutButton } from '../account/SignOutButton';
+import { TroubleBanner } from './TroubleBanner';
+
 /** Stands before the ledger until the first pull ends, so that no partial balance is seen. */
 export function RestoreScreen() {
   const { t } = useWording();
-  const { restore } = useStore(useSession().sync.status);
-  const fraction = restore ? restore.rows / (restore.total || Infinity) : 1;
+  const { sync } = useSession();
+  const { restore, activity } = useStore(sync.status);
+  const { rows, total } = restore ?? { rows: 0, total: null };
+  const isPaused = activity === 'offline' || activity === 'serverTrouble';
+
   return (
     <Screen title={t('common.appName')} hasBack={false}>
-      <Notice icon="cloud-download-outline" title={t('backup.restoring')}>
-        <ProgressBar label={t('backup.restoring')} fraction={fraction} />
+      <Notice
+        icon="cloud-download-outline"
+        title={t('backup.restoring')}
+        message={
+          total ? t('backup.restoreProgress', { rows: Math.min(rows, total), total }) : undefined
+        }
+      >
+        <ProgressBar
+          label={t('backup.restoring')}
+          fraction={restore ? rows / (total || Infinity) : 1}
+        />
       </Notice>
+      {isPaused ? (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('backup.restorePaused')}
+          action={{ label: t('common.tryAgain'), onPress: sync.nudge }}
+        />
+      ) : (
+        <TroubleBanner activity={activity} />
+      )}
+      <SignOutButton variant="plain" />
     </Screen>
   );
 }
