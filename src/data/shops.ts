@@ -1,13 +1,15 @@
-import { PERSONAL_SHOP_TYPE, type BookKind } from '@bakinama/core/records';
+import { PERSONAL_SHOP_TYPE, type BookKind, type NewRecord } from '@bakinama/core/records';
 import { eq } from 'drizzle-orm';
 
-import { books } from './schema/shops';
+import { books, type Shop } from './schema/shops';
 import { writeSettings } from './settings';
 import { act } from './store/action';
 import type { Store } from './store/store';
-import { selection } from './workspace';
+import { isPersonalShop, selection } from './workspace';
 
-export interface NewShop {
+export const firstNumbering = { invoicePrefix: 'INV-', nextInvoiceNo: 1 };
+
+export interface NewShop extends Partial<typeof firstNumbering> {
   name: string;
   type: string;
   address: string | null;
@@ -22,9 +24,8 @@ export interface NewShop {
 export function createShop(store: Store, { bookNames, ...shop }: NewShop): Promise<string> {
   return act(store, async (action) => {
     const shopId = await action.create('Shop', {
+      ...firstNumbering,
       ...shop,
-      invoicePrefix: 'INV-',
-      nextInvoiceNo: 1,
       createdAt: store.now(),
     });
 
@@ -49,5 +50,16 @@ export function createShop(store: Store, { bookNames, ...shop }: NewShop): Promi
     if (isPersonal) await writeSettings(action, { displayName: shop.name });
     await selection.write(action.tx, { shopId });
     return shopId;
+  });
+}
+
+export function updateShop(
+  store: Store,
+  shop: Shop,
+  patch: Partial<NewRecord<'Shop'>>,
+): Promise<void> {
+  return act(store, async (action) => {
+    await action.update('Shop', shop.id, patch);
+    if (isPersonalShop(shop)) await writeSettings(action, { displayName: patch.name });
   });
 }

@@ -1,9 +1,10 @@
 import { PERSONAL_SHOP_TYPE } from '@bakinama/core/records';
 import { asc, desc } from 'drizzle-orm';
+import { omitBy } from 'es-toolkit/object';
 
 import { books, shops, type Book, type Shop } from './schema/shops';
 import { localValue } from './store/local-value';
-import type { Db, Store, Topic } from './store/store';
+import type { Db, Store, Topic, Tx } from './store/store';
 
 interface Selection {
   shopId?: string;
@@ -31,8 +32,18 @@ export interface Workspace {
 
 export const workspaceTopics: Topic[] = ['Shop', 'Book', selection.topic];
 
-export function isPersonalShop(shop: Shop): boolean {
+export function isPersonalShop(shop: Pick<Shop, 'type'>): boolean {
   return shop.type === PERSONAL_SHOP_TYPE;
+}
+
+/** A shop's books of one kind. Personal books are the owner's, whichever shop is open. */
+export function booksOfKind(
+  allBooks: Book[],
+  { kind, shopId }: Pick<Book, 'kind' | 'shopId'>,
+): Book[] {
+  return allBooks.filter(
+    (book) => book.kind === kind && (kind === 'personal' || book.shopId === shopId),
+  );
 }
 
 function openBook(choices: Book[], chosenId: string | undefined): Book | undefined {
@@ -54,12 +65,9 @@ export async function readWorkspace(db: Db): Promise<Workspace | null> {
     allShops[0];
   if (!shop) return null;
 
-  const booksOf = (kind: Book['kind']) => [
-    ...allBooks.filter((book) => book.shopId === shop.id && book.kind === kind),
-    ...allBooks.filter((book) => book.kind === 'personal'),
-  ];
-  const ledgerBooks = booksOf('ledger');
-  const cashBooks = booksOf('cash');
+  const booksOf = (kind: Book['kind']) => booksOfKind(allBooks, { kind, shopId: shop.id });
+  const ledgerBooks = [...booksOf('ledger'), ...booksOf('personal')];
+  const cashBooks = [...booksOf('cash'), ...booksOf('personal')];
   const book = openBook(ledgerBooks, chosen.bookId);
   const cashBook = openBook(cashBooks, chosen.cashBookId) ?? book;
   if (!book || !cashBook) return null;
@@ -85,5 +93,13 @@ export function selectShop(store: Store, { shopId, bookId }: { shopId: string; b
 export function selectBooks(store: Store, choice: Omit<Selection, 'shopId'>) {
   return store.transact(async (tx) =>
     selection.write(tx, { ...(await selection.read(tx)), ...choice }),
+  );
+}
+
+/** If this book is open, its tab goes back to the shop's first one. */
+export async function closeBook(tx: Tx, bookId: string): Promise<void> {
+  await selection.write(
+    tx,
+    omitBy(await selection.read(tx), (id) => id === bookId),
   );
 }

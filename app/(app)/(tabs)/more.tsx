@@ -1,6 +1,1 @@
-import { TabScreen } from '@/features/shell/TabScreen';
-import { useWording } from '@/providers/WordingProvider';
-
-export default function MoreTab() {
-  return <TabScreen title={useWording().t('common.tabMore')} />;
-}
+export { MoreScreen as default } from '@/features/settings/MoreScreen';

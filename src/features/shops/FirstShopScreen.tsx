@@ -12,23 +12,21 @@ import { useSubmit } from '@/hooks/use-submit';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { emptyShopForm, ShopFields, shopForm } from './ShopFields';
+import { SignOutButton } from '../account/SignOutButton';
+import { firstBookNames } from './book-names';
+import { emptyShopForm, shopForm } from './shop-form';
+import { ShopFields } from './ShopFields';
 
 export function FirstShopScreen() {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const { store } = useSession();
   const [use, setUse] = useState('shop');
   const isPersonal = use === PERSONAL_SHOP_TYPE;
-  const form = useForm({ resolver: zodResolver(shopForm), defaultValues: emptyShopForm });
+  const form = useForm({ resolver: zodResolver(shopForm()), defaultValues: emptyShopForm(format) });
 
   const [submit] = useSubmit(form, async (shop) => {
-    const bookNames = {
-      ledger: t('books.ledger'),
-      cash: t('books.cash'),
-      personal: t('books.personal'),
-    };
     const personal = isPersonal && { type: PERSONAL_SHOP_TYPE, address: null };
-    await createShop(store, { ...shop, ...personal, bookNames });
+    await createShop(store, { ...shop, ...personal, bookNames: firstBookNames(t) });
   });
 
   const uses = [
@@ -59,6 +57,7 @@ export function FirstShopScreen() {
       ) : (
         <ShopFields control={form.control} />
       )}
+      <SignOutButton variant="plain" />
     </Screen>
   );
 }

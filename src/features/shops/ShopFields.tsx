@@ -1,10 +1,10 @@
-import { addressInput, nameInput } from '@bakinama/core/input/fields';
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
 
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { TextField } from '@/components/forms/TextField';
 import { useWording } from '@/providers/WordingProvider';
+
+import type { ShopValues, TypedShop } from './shop-form';
 
 const shopTypes = [
   'grocery',
@@ -16,12 +16,8 @@ const shopTypes = [
   'other',
 ] as const;
 
-export const shopForm = z.object({ name: nameInput, type: z.string(), address: addressInput });
-
-export const emptyShopForm = { name: '', type: 'grocery', address: '' };
-
 interface ShopFieldsProps {
-  control: Control<z.input<typeof shopForm>, unknown, z.output<typeof shopForm>>;
+  control: Control<TypedShop, unknown, ShopValues>;
 }
 
 export function ShopFields({ control }: ShopFieldsProps) {
