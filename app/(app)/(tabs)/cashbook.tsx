@@ -1,6 +1,1 @@
-import { TabScreen } from '@/features/shell/TabScreen';
-import { useWording } from '@/providers/WordingProvider';
-
-export default function CashbookTab() {
-  return <TabScreen title={useWording().t('common.tabCashbook')} />;
-}
+export { CashbookScreen as default } from '@/features/cashbook/CashbookScreen';

@@ -14,7 +14,7 @@ export function BarChart({ bars }: BarChartProps) {
     <View className="gap-3">
       {bars.map(({ label, paisa, fill }) => (
         <View key={label} className="gap-1">
-          <FigureLine label={label} paisa={paisa} />
+          <FigureLine isPrivate label={label} paisa={paisa} />
           <Bar fraction={Math.abs(paisa) / largest} fill={fill} />
         </View>
       ))}

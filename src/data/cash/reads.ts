@@ -120,3 +120,13 @@ export async function readRecentCategories(
     .limit(RECENT_ENTRIES);
   return uniq(rows.map((row) => row.category));
 }
+
+export async function readCashBooksWithBalance(db: Db, bookIds: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ bookId })
+    .from(cashEntries)
+    .where(inArray(bookId, bookIds))
+    .groupBy(bookId)
+    .having(sql`sum(${signedPaisa}) <> 0`);
+  return rows.map((row) => row.bookId);
+}

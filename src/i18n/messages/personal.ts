@@ -6,7 +6,6 @@ export const personal = {
   spent: { bn: 'মোট খরচ', en: 'Spent' },
   left: { bn: 'হাতে রইল', en: 'Left over' },
   overspent: { bn: 'আয়ের চেয়ে বেশি খরচ', en: 'Spent beyond income' },
-  emptyTitle: { bn: 'এই সময়ে কোনো আয়-খরচ নেই', en: 'No income or spending in this period' },
   loansApart: {
     bn: 'ধার দেওয়া-নেওয়া খরচ নয়। সেই হিসাব খাতায় থাকে।',
     en: 'Loans are not spending. They stay in the ledger.',

@@ -1,0 +1,1 @@
+export { NewCashScreen as default } from '@/features/cashbook/NewCashScreen';
