@@ -1,0 +1,38 @@
+import type { PrintedEntry } from '@/data/reports/statement';
+import type { Wording } from '@/i18n/wording';
+
+import { startAccountTable } from './paper/account-table';
+import type { Block } from './paper/content';
+import type { Pager } from './paper/pager';
+import type { Voice } from './voices';
+
+interface LedgerLayout {
+  voice: Voice;
+  /** Null when the table starts at the very first entry. */
+  openingPaisa: number | null;
+  caption?: Block[];
+}
+
+/** One contact's entries with their running balances. */
+export function startLedgerTable(
+  pager: Pager,
+  wording: Wording,
+  { voice, openingPaisa, caption }: LedgerLayout,
+) {
+  const { money } = wording.format;
+  const table = startAccountTable(pager, wording, {
+    caption,
+    opening: openingPaisa === null ? null : { label: voice.broughtForward, total: openingPaisa },
+    rises: { title: voice.creditColumn, tone: 'red' },
+    falls: { title: voice.paymentColumn, tone: 'green' },
+    totalTitle: voice.balanceColumn,
+    showChange: money,
+    showTotal: (paisa) => (paisa < 0 ? `${voice.ownerOwes} ${money(-paisa)}` : money(paisa)),
+  });
+
+  function add(entry: PrintedEntry) {
+    const { day, note, signedPaisa } = entry;
+    table.add({ day, what: voice.entry(entry), note, change: signedPaisa });
+  }
+  return { ...table, add };
+}
