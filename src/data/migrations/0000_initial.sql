@@ -15,6 +15,7 @@ CREATE TABLE `CashEntry` (
 );
 --> statement-breakpoint
 CREATE INDEX `CashEntry_book` ON `CashEntry` (`bookId`,`day`,`date`,`signedPaisa`);--> statement-breakpoint
+CREATE INDEX `CashEntry_expense` ON `CashEntry` (`bookId`,`day`,`signedPaisa`) WHERE "CashEntry"."invoiceId" is null and "CashEntry"."signedPaisa" < 0;--> statement-breakpoint
 CREATE INDEX `CashEntry_invoice` ON `CashEntry` (`invoiceId`) WHERE "CashEntry"."invoiceId" is not null;--> statement-breakpoint
 CREATE TABLE `Contact` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -41,6 +42,7 @@ CREATE TABLE `Contact` (
 );
 --> statement-breakpoint
 CREATE INDEX `Contact_recent` ON `Contact` (`bookId`,`activeAt`,`id`);--> statement-breakpoint
+CREATE INDEX `Contact_due` ON `Contact` (`bookId`,`balancePaisa`,`id`,`nextPayDate`,`archived`,`deleted`) WHERE "Contact"."nextPayDate" is not null;--> statement-breakpoint
 CREATE INDEX `Contact_name` ON `Contact` (`bookId`,`searchKey`,`id`);--> statement-breakpoint
 CREATE INDEX `Contact_balance` ON `Contact` (`bookId`,`balancePaisa`,`id`,`archived`,`deleted`);--> statement-breakpoint
 CREATE TABLE `EntryEdit` (

@@ -1,5 +1,5 @@
 import { cashDirections } from '@bakinama/core/records';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { datedColumns, flag, syncedColumns } from './synced-columns';
@@ -23,6 +23,9 @@ export const cashEntries = sqliteTable(
   },
   (entry) => [
     index('CashEntry_book').on(entry.bookId, entry.day, entry.date, entry.signedPaisa),
+    index('CashEntry_expense')
+      .on(entry.bookId, entry.day, entry.signedPaisa)
+      .where(sql`${entry.invoiceId} is null and ${entry.signedPaisa} < 0`),
     index('CashEntry_invoice').on(entry.invoiceId).where(isNotNull(entry.invoiceId)),
   ],
 );
