@@ -1,6 +1,6 @@
 import type { Network } from '@/device/devices';
 
-import { showNewestCode } from '../tray/server-sms';
+import { hideCode, showNewestCode } from '../tray/server-sms';
 import { isOn, trayStore } from '../tray/store';
 import { apiUrl } from './api-url';
 
@@ -16,7 +16,8 @@ export const network: Network = {
     const response = await fetch(url, init);
     // Going offline during a request loses the reply, though the server has acted on it.
     failIfOffline();
-    if (response.ok && url.endsWith('/auth/otp/request')) void showNewestCode();
+    if (response.ok && url.endsWith('/auth/otp/request')) await showNewestCode();
+    if (response.ok && url.endsWith('/auth/otp/verify')) hideCode();
     return response;
   },
 

@@ -5,7 +5,11 @@ import { trayStore, type ServerSms } from './store';
 
 const CODE_SHOWN_MS = 30_000;
 
-const hideCodeLater = debounce(() => trayStore.setState({ freshCode: undefined }), CODE_SHOWN_MS);
+export function hideCode(): void {
+  trayStore.setState({ freshCode: undefined });
+}
+
+const hideCodeLater = debounce(hideCode, CODE_SHOWN_MS);
 
 /** Only the development server has this inbox. With any other the list stays empty. */
 export async function refreshServerSms(): Promise<void> {
