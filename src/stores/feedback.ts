@@ -5,6 +5,8 @@ export interface Toast {
   message: string;
   detail?: string;
   actions?: { label: string; onPress(): unknown }[];
+  /** A next step on a line of its own, which can simply be ignored. */
+  offer?: { label: string; onPress(): unknown };
 }
 
 export interface Question {
@@ -37,7 +39,7 @@ export function dismissToast(): void {
 /** Shows a message above the screen's main actions. It leaves by itself. */
 export function showToast(toast: Toast): void {
   clearTimeout(toastTimer);
-  const needsTime = toast.actions || toast.kind === 'failure';
+  const needsTime = toast.actions || toast.offer || toast.kind === 'failure';
   toastTimer = setTimeout(dismissToast, needsTime ? LONG_TOAST_MS : PLAIN_TOAST_MS);
   useFeedback.setState({ toast });
 }

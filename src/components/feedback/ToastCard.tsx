@@ -7,6 +7,7 @@ import { layers } from '@/theme/layers';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const looks = {
   success: { icon: 'check-circle', tone: 'green', box: 'border-green bg-greenSoft' },
@@ -22,6 +23,7 @@ export function ToastCard() {
   if (!toast) return null;
 
   const { icon, tone, box } = looks[toast.kind];
+  const { offer } = toast;
   return (
     <View
       role="status"
@@ -43,6 +45,20 @@ export function ToastCard() {
           <Button key={label} label={label} variant="plain" onPress={() => runAction(onPress)} />
         ))}
       </View>
+      {offer && (
+        <View className="w-full pb-2 pr-2">
+          <Touchable
+            aria-label={offer.label}
+            onPress={() => runAction(offer.onPress)}
+            className="min-h-12 flex-row items-center rounded-small bg-card pl-3 pr-1"
+          >
+            <Text strong tone="link" className="flex-1">
+              {offer.label}
+            </Text>
+            <Icon name="chevron-right" tone="link" />
+          </Touchable>
+        </View>
+      )}
     </View>
   );
 }
