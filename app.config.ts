@@ -1,4 +1,3 @@
-import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 import bn from './assets/locales/bn.json';
@@ -59,7 +58,7 @@ export default withoutPush({
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-contacts',
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.brand }],
