@@ -38,6 +38,16 @@ export const contacts = sqliteTable(
   },
   (contact) => [
     index('Contact_recent').on(contact.bookId, contact.activeAt, contact.id),
+    index('Contact_due')
+      .on(
+        contact.bookId,
+        contact.balancePaisa,
+        contact.id,
+        contact.nextPayDate,
+        contact.archived,
+        contact.deleted,
+      )
+      .where(isNotNull(contact.nextPayDate)),
     index('Contact_name').on(contact.bookId, contact.searchKey, contact.id),
     index('Contact_balance').on(
       contact.bookId,

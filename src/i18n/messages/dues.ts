@@ -1,3 +1,37 @@
 import type { Catalog } from '../catalog';
 
-export const dues = {} as const satisfies Catalog;
+export const dues = {
+  title: { bn: 'আজকের তাগাদা', en: 'Due today' },
+  personalTitle: { bn: 'আজ ফেরতের দিন', en: 'Due today' },
+  people_one: { bn: '{{count, number}} জন', en: '{{count, number}} person' },
+  people_other: { bn: '{{count, number}} জন', en: '{{count, number}} people' },
+  nobody: { bn: 'কেউ নেই', en: 'Nobody' },
+  elsewhere: { bn: 'অন্য খাতায় {{count, number}} জন', en: '{{count, number}} in other books' },
+  toGet: { bn: 'আজ পাবো', en: 'To get today' },
+  toPay: { bn: 'আজ দেবো', en: 'To pay today' },
+  toGetSection: { bn: 'যাদের কাছে পাবো', en: 'They owe me' },
+  toPaySection: { bn: 'যাদের দেবো', en: 'I owe them' },
+  all: { bn: 'সবাই', en: 'All' },
+  onlyToGet: { bn: 'পাবো', en: 'To get' },
+  onlyToPay: { bn: 'দেবো', en: 'To pay' },
+  show: { bn: 'কাদের দেখাবে', en: 'Show' },
+  otherBooks: { bn: 'অন্য খাতায়ও আছে', en: 'Also due in other books' },
+  emptyTitle: { bn: 'আজ কারও তাগাদা নেই', en: 'Nobody is due today' },
+  personalEmptyTitle: { bn: 'আজ কারও ফেরতের দিন নয়', en: 'Nothing is due today' },
+  emptyMessage: {
+    bn: 'কারও হিসাবে তারিখ ঠিক করে রাখলে সেদিন তার নাম এখানে আসবে।',
+    en: 'Set a date on an account, and it shows here on that day.',
+  },
+  overdue_one: { bn: '{{count, number}} দিন পার হয়েছে', en: '{{count, number}} day overdue' },
+  overdue_other: { bn: '{{count, number}} দিন পার হয়েছে', en: '{{count, number}} days overdue' },
+  reminded: { bn: 'আজ মেসেজ খোলা হয়েছে', en: 'Reminder opened today' },
+  noNumber: { bn: 'নম্বর নেই', en: 'No number' },
+  call: { bn: 'ফোন করুন', en: 'Call' },
+  setDate: { bn: 'তারিখ ঠিক করুন', en: 'Set date' },
+  inAWeek: { bn: 'এক সপ্তাহ পর', en: 'In a week' },
+  nextMonth: { bn: 'আগামী মাসের শুরুতে', en: 'First of next month' },
+  clearDate: { bn: 'তারিখ মুছুন', en: 'Clear date' },
+  dateSet: { bn: 'তারিখ ঠিক হয়েছে', en: 'Date set' },
+  dateCleared: { bn: 'তারিখ মোছা হয়েছে', en: 'Date cleared' },
+  offerNextDate: { bn: 'বাকিটা কবে? পরের তারিখ দিন', en: 'Set a date for the rest' },
+} as const satisfies Catalog;
