@@ -23,6 +23,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo makes this call return a promise. On a phone it is synchronous.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('../device/sqlite-in-node'));
 jest.mock('expo-sqlite/kv-store', () => mockStorage());
 jest.mock('expo-secure-store', () => mockStorage());
