@@ -1,9 +1,23 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
+import { useEffect } from 'react';
 
-import { useStage } from '@/providers/contexts';
+import { useDevices, useStage } from '@/providers/contexts';
+
+import { NextDateOutlet } from '../dues/NextDateOutlet';
+
+function OpenAccount() {
+  const { notifications } = useDevices();
+  // The phone keeps the tap that started the app until the router and the database are ready here.
+  useEffect(() => notifications.onTap(() => router.navigate('/dues')), [notifications]);
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <NextDateOutlet />
+    </>
+  );
+}
 
 /** The screens of a signed-in account with an open shop. */
 export function AccountNavigator() {
-  if (useStage() !== 'open') return null;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return useStage() === 'open' ? <OpenAccount /> : null;
 }
