@@ -1,6 +1,5 @@
 import type { Day } from '@bakinama/core/days';
 import type { BookKind } from '@bakinama/core/records';
-import type { TFunction } from 'i18next';
 
 import type { Contact } from '@/data/schema/ledger';
 import type { Wording } from '@/i18n/wording';
@@ -19,10 +18,6 @@ export function canRemind(contact: Pick<Contact, 'balancePaisa'>): boolean {
 
 export function canRemindBySms(contact: Pick<Contact, 'balancePaisa' | 'phone'>): boolean {
   return canRemind(contact) && Boolean(contact.phone);
-}
-
-function undated(t: TFunction, template: string): string {
-  return withoutDate(template, t('messages.pleasePay')) ?? undated(t, t('messages.reminder'));
 }
 
 interface ReminderSetting {
@@ -46,6 +41,10 @@ export function reminderText(
   };
   if (contact.bookKind === 'personal') return fillTemplate(t('messages.personalReminder'), values);
 
-  const template = smsTemplate ?? t('messages.reminder');
-  return fillTemplate(values.date ? template : undated(t, template), values);
+  const builtIn = t('messages.reminder');
+  const template = smsTemplate ?? builtIn;
+  return fillTemplate(
+    values.date ? template : withoutDate(template, builtIn, t('messages.pleasePay')),
+    values,
+  );
 }

@@ -7,7 +7,8 @@ export type Placeholder = (typeof placeholders)[number];
 /** A placeholder as people type it: `{amount}`, `{ Amount }` or `{{amount}}`. */
 const TYPED_PLACEHOLDER = new RegExp(`\\{{1,2} *(${placeholders.join('|')}) *\\}{1,2}`, 'gi');
 const BRACED_WORD = /\{+[^{}\n]*\}+|\{\w*|\w*\}/;
-const AFTER_SENTENCE = /(?<=[।\n]|[.!?] )/;
+/** The point of `Tk. {amount}` or `Mr. {name}` ends no sentence. */
+const AFTER_SENTENCE = /(?<=[।\n]|[!?] )|(?<=\. )(?!\{(?:amount|name)\})/;
 
 /** Fills in one pass, so that nothing in a value is read as a placeholder. */
 export function fillTemplate(template: string, values: Record<string, string>): string {
@@ -32,20 +33,28 @@ export function templateProblem(typed: string): TemplateProblem | null {
   return placeholder ? { kind: 'unknownPlaceholder', placeholder } : null;
 }
 
-/**
- * Puts `instead` in place of the sentences that mention the date. Null if one of them also holds
- * something that must not be lost, such as the amount.
- */
-export function withoutDate(template: string, instead: string): string | null {
-  let text = '';
-  let replacement = instead;
-  for (const sentence of template.split(AFTER_SENTENCE)) {
-    if (!sentence.includes('{date}')) text += sentence;
-    else if (/\{(?!date\})/.test(sentence)) return null;
-    else if (replacement) {
-      text += sentence.replace(sentence.trim(), replacement);
-      replacement = '';
-    }
-  }
-  return text.trim();
+function mentionsDate(sentence: string): boolean {
+  return sentence.includes('{date}');
+}
+
+/** Puts `instead` in place of the sentences that mention the date, and keeps the others. */
+function replaceDated(template: string, instead: string): string {
+  const sentences = template.split(AFTER_SENTENCE);
+  const first = sentences.findIndex(mentionsDate);
+  return sentences
+    .map((sentence, index) =>
+      index === first ? sentence.replace(sentence.trim(), instead) : sentence,
+    )
+    .filter((sentence) => !mentionsDate(sentence))
+    .join('')
+    .trim();
+}
+
+/** The template without its date. If the amount or the shop goes with it, `builtIn` says them. */
+export function withoutDate(template: string, builtIn: string, pleasePay: string): string {
+  const kept = replaceDated(template, pleasePay);
+  const isLost = (needed: string) => template.includes(needed) && !kept.includes(needed);
+  return isLost('{amount}') || isLost('{shop}')
+    ? replaceDated(template, replaceDated(builtIn, pleasePay))
+    : kept;
 }
