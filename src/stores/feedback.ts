@@ -4,6 +4,8 @@ export interface Toast {
   kind: 'success' | 'failure';
   message: string;
   detail?: string;
+  /** The record that it tells of, which a list can bring into view. */
+  subjectId?: string;
   actions?: { label: string; onPress(): unknown }[];
   /** A next step on a line of its own, which can simply be ignored. */
   offer?: { label: string; onPress(): unknown };

@@ -18,6 +18,8 @@ export interface ScreenProps extends HeaderProps, PropsWithChildren {
   scrolls?: boolean;
   /** True where the tab bar already keeps clear of the home bar. */
   isTab?: boolean;
+  /** True where the bottom of the content matters most: a toast shortens it instead of covering it. */
+  toastTakesRoom?: boolean;
 }
 
 function FocusedOutlet() {
@@ -30,6 +32,7 @@ export function Screen({
   floating,
   scrolls = true,
   isTab,
+  toastTakesRoom,
   children,
   ...header
 }: ScreenProps) {
@@ -56,7 +59,10 @@ export function Screen({
           ) : (
             children
           )}
-          <View style={layers.passThrough} className="absolute inset-x-0 bottom-0 items-end">
+          <View
+            style={layers.passThrough}
+            className={`items-end ${toastTakesRoom ? '' : 'absolute inset-x-0 bottom-0'}`}
+          >
             <FocusedOutlet />
             {floating && (
               <View style={layers.floating} className="mb-3 mr-5 rounded-control">
