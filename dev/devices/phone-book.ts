@@ -7,6 +7,10 @@ export const PHONE_BOOK = [
   { name: 'জামাল উদ্দিন', numbers: ['+880 1712-345601'] },
   { name: 'Shafiq Traders', numbers: ['01812-345602', '+8801912345603', '02-9553604'] },
   { name: 'নাসরিন আপা', numbers: [] },
+  {
+    name: 'Kamal Hossain Electric Mistri Notun Bazar Boro Mosjider Pashe Gp New',
+    numbers: ['01612345605', '+880 1612-345605'],
+  },
 ];
 
 export const phoneBook: PhoneBook = {

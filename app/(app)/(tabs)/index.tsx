@@ -1,6 +1,1 @@
-import { TabScreen } from '@/features/shell/TabScreen';
-import { useWording } from '@/providers/WordingProvider';
-
-export default function LedgerTab() {
-  return <TabScreen title={useWording().t('common.tabLedger')} />;
-}
+export { LedgerScreen as default } from '@/features/ledger/LedgerScreen';

@@ -1,4 +1,4 @@
-import type { Day } from '@bakinama/core/days';
+import { shiftDay, type Day } from '@bakinama/core/days';
 import {
   and,
   asc,
@@ -7,16 +7,15 @@ import {
   getTableColumns,
   gt,
   lt,
-  ne,
   sql,
   type Column,
   type SQL,
 } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 
+import { isDueOn } from '../dues/due';
 import { PAGE_SIZE, pageOf, type Page } from '../page';
 import { contacts, type Contact } from '../schema/ledger';
-import type { Book } from '../schema/shops';
 import type { SqlValue } from '../store/connection';
 import type { Db } from '../store/store';
 import { isArchived, isListed } from './conditions';
@@ -28,7 +27,7 @@ export type ContactSort = (typeof contactSorts)[number];
 export type ContactFilter = (typeof contactFilters)[number];
 
 export interface ContactListing {
-  book: Pick<Book, 'id' | 'kind'>;
+  bookId: string;
   sort: ContactSort;
   filter: ContactFilter;
   today: Day;
@@ -36,6 +35,7 @@ export interface ContactListing {
 
 const summaryFields = [
   'id',
+  'bookId',
   'name',
   'role',
   'phone',
@@ -84,7 +84,7 @@ export async function readOrderedPage(
 
 const { balancePaisa, nextPayDate } = contacts;
 
-function conditionOf({ book, filter, today }: ContactListing): SQL | undefined {
+function conditionOf({ filter, today }: ContactListing): SQL | undefined {
   switch (filter) {
     case 'all':
       return isListed;
@@ -93,12 +93,7 @@ function conditionOf({ book, filter, today }: ContactListing): SQL | undefined {
     case 'iOwe':
       return and(isListed, lt(balancePaisa, 0));
     case 'overdue':
-      // In a personal book, a date on money that the owner owes counts too.
-      return and(
-        isListed,
-        (book.kind === 'personal' ? ne : gt)(balancePaisa, 0),
-        lt(nextPayDate, today),
-      );
+      return isDueOn(shiftDay(today, -1));
     case 'archived':
       return isArchived;
   }
@@ -116,6 +111,6 @@ function orderOf({ sort, filter }: ContactListing): Order {
 }
 
 export function readContactPage(db: Db, listing: ContactListing, cursor: ContactCursor | null) {
-  const condition = and(eq(contacts.bookId, listing.book.id), conditionOf(listing));
+  const condition = and(eq(contacts.bookId, listing.bookId), conditionOf(listing));
   return readOrderedPage(db, condition, orderOf(listing), cursor);
 }

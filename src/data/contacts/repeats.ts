@@ -1,48 +1,38 @@
 import { searchKey, soundKey } from '@bakinama/core/search';
-import { and, desc, eq, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 
+import { PAGE_SIZE } from '../page';
 import { contacts } from '../schema/ledger';
 import type { Db } from '../store/store';
 import { isReachable } from './conditions';
 import { summaryColumns, type ContactSummary } from './list';
 
-const MAX_REPEATS = 20;
-
-/** What a form holds. A null name or phone is not compared. */
+/** A name or number that a form holds. */
 export interface Candidate {
   bookId: string;
-  name: string | null;
-  phone: string | null;
+  field: 'name' | 'phone';
+  value: string;
   /** The contact that is being edited. */
   exceptId?: string;
 }
 
 function hasName(name: string) {
   const key = searchKey(name);
-  const sound = soundKey(name);
-  // A name in another script has no sound, and one of signs alone has no key.
-  if (/[a-z]/.test(sound) && !/\d/.test(key)) return eq(contacts.soundKey, sound);
+  // Digits and other scripts have no sound, and signs have no key.
+  if (/^[a-z\u0980-\u09e3 ]+$/.test(key)) return eq(contacts.soundKey, soundKey(name));
   return key === '' ? eq(contacts.name, name) : eq(contacts.searchKey, key);
 }
 
-/** The book's contacts with this number, then those with this name in either script. */
-export async function readRepeats(
+/** The book's contacts with this number, or with this name in either script. */
+export function readRepeats(
   db: Db,
-  { bookId, name, phone, exceptId = '' }: Candidate,
+  { bookId, field, value, exceptId = '' }: Candidate,
 ): Promise<ContactSummary[]> {
-  if (name === null && phone === null) return [];
-  const hasPhone = sql`coalesce(${contacts.phone} = ${phone}, 0)`;
+  const isSame = field === 'name' ? hasName(value) : eq(contacts.phone, value);
   return db
     .select(summaryColumns)
     .from(contacts)
-    .where(
-      and(
-        eq(contacts.bookId, bookId),
-        ne(contacts.id, exceptId),
-        isReachable,
-        or(hasPhone, name === null ? undefined : hasName(name)),
-      ),
-    )
-    .orderBy(desc(hasPhone), desc(contacts.activeAt))
-    .limit(MAX_REPEATS);
+    .where(and(eq(contacts.bookId, bookId), isSame, ne(contacts.id, exceptId), isReachable))
+    .orderBy(desc(contacts.activeAt))
+    .limit(PAGE_SIZE);
 }

@@ -1,6 +1,7 @@
 import { dayOf } from '@bakinama/core/days';
 import type { NewRecord } from '@bakinama/core/records';
 
+import { postEntry } from '../entries/writes';
 import { act } from '../store/action';
 import type { Store } from '../store/store';
 import { readContact } from './reads';
@@ -21,16 +22,14 @@ export function addContact(
   return act(store, async (action) => {
     const id = await action.create('Contact', { ...contact, archived: false, deleted: false });
     if (openingPaisa) {
-      const date = store.now();
-      await action.create('LedgerEntry', {
+      const date = action.createdAt;
+      await postEntry(action, {
         contactId: id,
-        bookId: contact.bookId,
         type: openingPaisa > 0 ? 'credit' : 'payment',
         purpose: 'opening',
         amountPaisa: Math.abs(openingPaisa),
         date,
         day: dayOf(date),
-        deleted: false,
       });
     }
     return id;

@@ -5,6 +5,8 @@ import { useDevices, useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { showToast } from '@/stores/feedback';
 
+import { useInterruption } from './interrupted-form';
+
 export interface PhotoPicking {
   onChange(url: string | null): void;
   /** Stores the form's draft, because Android may end the app while the camera is open. */
@@ -16,9 +18,10 @@ export function usePhotoPicker({ onChange, keepDraft }: PhotoPicking) {
   const { t } = useWording();
   const { camera, system } = useDevices();
   const { photos } = useSession();
+  const { wasReopened, whileAway } = useInterruption();
 
   const [recover] = useTask(async () => {
-    const bytes = await camera.recover();
+    const bytes = wasReopened && (await camera.recover());
     if (bytes) onChange(await photos.keep(bytes));
   });
   const onOpen = useEffectEvent(recover);
@@ -26,7 +29,7 @@ export function usePhotoPicker({ onChange, keepDraft }: PhotoPicking) {
 
   const [pick] = useTask(async (source: 'camera' | 'gallery') => {
     await keepDraft();
-    const picked = await camera.pick(source);
+    const picked = await whileAway(() => camera.pick(source));
     if (picked.status === 'picked') onChange(await photos.keep(picked.value));
     if (picked.status === 'denied') {
       showToast({

@@ -15,10 +15,6 @@ export const contacts = {
   openingSide: { bn: 'পাবো না দেবো', en: 'Who owes it' },
   saveAndNext: { bn: 'সেভ করে আরেকজন', en: 'Save and add next' },
   added: { bn: '{{name}} যোগ হয়েছে', en: '{{name}} was added' },
-  draftKept: {
-    bn: 'আগেরবার যা লিখেছিলেন তা এখনো সেভ হয়নি।',
-    en: 'What you typed last time is not saved yet.',
-  },
 
   import: { bn: 'ফোনবুক থেকে নিন', en: 'Import from contacts' },
   chooseNumber: { bn: 'কোন নম্বরটি নেবেন?', en: 'Which number?' },
@@ -41,17 +37,16 @@ export const contacts = {
 
   deleted: { bn: '{{name}} মুছে ফেলা হয়েছে', en: '{{name}} was deleted' },
   archiveTitle: { bn: 'হিসাবটি সরিয়ে রাখবেন?', en: 'Archive this account?' },
+  notSettled: { bn: 'হিসাব শূন্য না হলে মোছা যায় না।', en: 'Only a settled account can be deleted.' },
   archiveMessage: {
-    bn: '{{name}}: {{direction}} {{amount}}। হিসাব শূন্য না হলে মোছা যায় না। সরিয়ে রাখলে নামটি তালিকায় থাকবে না, মনে করিয়েও দেওয়া হবে না। টাকাটা মোট হিসাবে থাকবে।',
-    en: '{{name}}: {{direction}} {{amount}}. Only a settled account can be deleted. An archived one leaves the list and reminders, and its balance stays in the totals.',
+    bn: 'সরিয়ে রাখলে নামটি তালিকায় থাকবে না, তারিখও মনে করানো হবে না। টাকাটা মোট হিসাবে থাকবে।',
+    en: 'An archived one leaves the list and reminders, and its balance stays in the totals.',
   },
   archived: { bn: '{{name}} সরিয়ে রাখা হয়েছে', en: '{{name}} was archived' },
   unarchived: { bn: '{{name}} আবার তালিকায় আছে', en: '{{name}} is back in the list' },
 
-  noEntries: { bn: 'লেনদেন হয়নি', en: 'No entries yet' },
-  lastEntry: { bn: 'লেনদেন {{day}}', en: 'Last: {{day}}' },
-  overdue: { bn: 'তারিখ পার', en: 'Overdue' },
-  choose: { bn: 'নাম বেছে নিন', en: 'Choose a contact' },
+  chooseCustomer: { bn: 'কাস্টমার বাছুন', en: 'Choose a customer' },
+  chooseSupplier: { bn: 'সাপ্লায়ার বাছুন', en: 'Choose a supplier' },
   search: { bn: 'নাম বা নম্বর খুঁজুন', en: 'Search name or number' },
 
   photo: { bn: 'ছবি', en: 'Photo' },
