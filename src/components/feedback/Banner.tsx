@@ -10,6 +10,8 @@ interface BannerProps {
   icon?: IconName;
   tone?: keyof typeof softGrounds;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Puts a short message and its action on one line. */
+  isCompact?: boolean;
 }
 
 /** A message that stays on the page for as long as it is true. */
@@ -18,19 +20,21 @@ export function Banner({
   icon = 'information-outline',
   tone = 'ink',
   action,
+  isCompact,
 }: BannerProps) {
+  const stacked = action ? 'pt-3' : 'py-3';
   return (
     <View
       role="alert"
-      className={`rounded-control px-3 pt-3 ${action ? '' : 'pb-3'} ${softGrounds[tone]}`}
+      className={`rounded-control pl-3 ${isCompact ? 'flex-row flex-wrap items-center' : `pr-3 ${stacked}`} ${softGrounds[tone]}`}
     >
-      <View className="flex-row gap-2">
+      <View className={`flex-row gap-2 ${isCompact ? 'grow basis-32 items-center' : ''}`}>
         <Icon name={icon} tone={tone} size={22} />
         <Text size="small" tone={tone} className="flex-1">
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="plain" className="self-end" />}
+      {action && <Button {...action} variant="plain" className="ml-auto" />}
     </View>
   );
 }

@@ -14,3 +14,8 @@ export function oppositeType(type: EntryType): EntryType {
 export function isLoan({ type, purpose }: EntryKind): boolean {
   return purpose === (type === 'credit' ? 'regular' : 'debt');
 }
+
+/** How much of a balance an entry of this type can pay off. */
+export function outstandingFor(type: EntryType, balancePaisa: number): number {
+  return Math.max(0, type === 'payment' ? balancePaisa : -balancePaisa);
+}

@@ -50,19 +50,24 @@ export function ofContact(contactId: string, { deleted } = { deleted: false }) {
   return and(eq(ledgerEntries.contactId, contactId), eq(ledgerEntries.deleted, deleted));
 }
 
-async function readBalance(db: Db, contactId: string): Promise<number> {
-  const contact = await db
-    .select({ paisa: contacts.balancePaisa })
+/** The little of a contact that its entries depend on. */
+export async function readAccount(db: Db, contactId: string) {
+  const { bookId, balancePaisa, nextPayDate } = contacts;
+  const account = await db
+    .select({ bookId, balancePaisa, nextPayDate })
     .from(contacts)
     .where(eq(contacts.id, contactId))
     .get();
-  return contact?.paisa ?? 0;
+  if (!account) throw new Error('There is no Contact with this id');
+  return account;
 }
 
 /** A contact's entries, newest first. Running balances count back from the cached balance. */
 export async function readEntryPage(db: Db, contactId: string, last: LedgerLine | null) {
   const entries = await selectEntries(db, ofContact(contactId), last);
-  let balance = last ? last.balanceAfterPaisa - last.signedPaisa : await readBalance(db, contactId);
+  let balance = last
+    ? last.balanceAfterPaisa - last.signedPaisa
+    : (await readAccount(db, contactId)).balancePaisa;
   const lines = entries.map((entry): LedgerLine => {
     const balanceAfterPaisa = balance;
     balance -= entry.signedPaisa;

@@ -1,18 +1,18 @@
 import { dayOf, type Day } from '@bakinama/core/days';
 import { signedPaisa } from '@bakinama/core/money';
 import type { EntryValues, NewRecord } from '@bakinama/core/records';
-import { eq } from 'drizzle-orm';
 
-import { contacts, type EntryEdit } from '../schema/ledger';
+import type { EntryEdit } from '../schema/ledger';
 import { act, type Action } from '../store/action';
 import { loadRows } from '../store/rows';
 import type { Db, Store } from '../store/store';
 import { isLoan, oppositeType } from './kinds';
+import { readAccount } from './reads';
 
 export type NewEntry = Omit<NewRecord<'LedgerEntry'>, 'id' | 'bookId' | 'deleted'>;
 export type EntryPatch = Partial<Omit<EntryValues, 'deleted'>>;
 
-export interface PostedEntry {
+interface PostedEntry {
   id: string;
   contactId: string;
   /** The contact's balance once it is saved. */
@@ -22,19 +22,8 @@ export interface PostedEntry {
 }
 
 export interface SavedEntry extends PostedEntry {
-  /** The entry that holds the part which was paid at once. */
-  paidNowId: string | null;
-}
-
-async function readAccount(db: Db, contactId: string) {
-  const { bookId, balancePaisa, nextPayDate } = contacts;
-  const account = await db
-    .select({ bookId, balancePaisa, nextPayDate })
-    .from(contacts)
-    .where(eq(contacts.id, contactId))
-    .get();
-  if (!account) throw new Error('There is no Contact with this id');
-  return account;
+  /** The entry, then the one that holds the part which was paid at once, if any. */
+  entries: (NewEntry & { id: string })[];
 }
 
 /** Adds an entry to its contact's book, as part of a larger action. */
@@ -56,16 +45,13 @@ export async function postEntry(action: Action, entry: NewEntry): Promise<Posted
 export function addEntry(store: Store, entry: NewEntry, paidNowPaisa = 0): Promise<SavedEntry> {
   return act(store, async (action) => {
     const posted = await postEntry(action, entry);
-    if (paidNowPaisa === 0) return { ...posted, paidNowId: null };
+    const entries = [{ ...entry, id: posted.id }];
+    if (paidNowPaisa === 0) return { ...posted, entries };
 
-    const { id: paidNowId, balancePaisa } = await postEntry(action, {
-      ...entry,
-      type: oppositeType(entry.type),
-      amountPaisa: paidNowPaisa,
-      note: null,
-      photoUrl: null,
-    });
-    return { ...posted, balancePaisa, paidNowId };
+    const type = oppositeType(entry.type);
+    const paid = { ...entry, type, amountPaisa: paidNowPaisa, note: null, photoUrl: null };
+    const { id, balancePaisa } = await postEntry(action, paid);
+    return { ...posted, balancePaisa, entries: [...entries, { ...paid, id }] };
   });
 }
 
@@ -75,43 +61,42 @@ async function loadEntry(db: Db, id: string) {
   return entry as typeof entry & NewRecord<'LedgerEntry'>;
 }
 
-/** Changes an entry, and appends its values before and after to its history. */
+/** Changes an entry and appends the change to its history. Returns the contact's new balance. */
 async function revise(
   action: Action,
   id: string,
   kind: EntryEdit['kind'],
   patch: Partial<EntryValues> = {},
-): Promise<void> {
+): Promise<number> {
   const before = await loadEntry(action.tx, id);
   if (before.invoiceId) throw new Error('An entry posted by an invoice changes only through it');
   const hasChanged = await (kind === 'delete'
     ? action.remove('LedgerEntry', id)
     : action.update('LedgerEntry', id, patch));
-  if (!hasChanged) return;
-
-  const after = await loadEntry(action.tx, id);
-  const date = action.createdAt;
-  await action.create('EntryEdit', { entryId: id, kind, before, after, date, day: dayOf(date) });
+  if (hasChanged) {
+    const after = await loadEntry(action.tx, id);
+    const date = action.createdAt;
+    await action.create('EntryEdit', { entryId: id, kind, before, after, date, day: dayOf(date) });
+  }
+  return (await readAccount(action.tx, before.contactId)).balancePaisa;
 }
 
-export function editEntry(store: Store, id: string, patch: EntryPatch): Promise<void> {
+export function editEntry(store: Store, id: string, patch: EntryPatch) {
   return act(store, (action) => revise(action, id, 'edit', patch));
 }
 
-export function deleteEntry(store: Store, id: string): Promise<void> {
+export function deleteEntry(store: Store, id: string) {
   return act(store, (action) => revise(action, id, 'delete'));
 }
 
-export function restoreEntry(store: Store, id: string): Promise<void> {
+export function restoreEntry(store: Store, id: string) {
   return act(store, (action) => revise(action, id, 'restore', { deleted: false }));
 }
 
 /** Takes back all that `addEntry` did. A payment date that was set since then stays. */
-export function undoEntry(store: Store, saved: SavedEntry): Promise<void> {
-  const { id, paidNowId, contactId, clearedPayDate } = saved;
+export function undoEntry(store: Store, { entries, contactId, clearedPayDate }: SavedEntry) {
   return act(store, async (action) => {
-    await revise(action, id, 'delete');
-    if (paidNowId) await revise(action, paidNowId, 'delete');
+    for (const { id } of entries) await revise(action, id, 'delete');
     if (clearedPayDate && !(await readAccount(action.tx, contactId)).nextPayDate) {
       await action.update('Contact', contactId, { nextPayDate: clearedPayDate });
     }

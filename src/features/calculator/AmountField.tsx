@@ -35,7 +35,11 @@ export function AmountField<Typed extends FieldValues, Values>(
         {...props}
       />
       {isCalculating && (
-        <CalculatorSheet initial={value} onUse={onChange} onClose={() => setIsCalculating(false)} />
+        <CalculatorSheet
+          initial={props.value ?? value}
+          onUse={onChange}
+          onClose={() => setIsCalculating(false)}
+        />
       )}
     </>
   );

@@ -104,6 +104,7 @@ export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProp
           <SumInput
             label={t('calculator.sum')}
             value={sum}
+            className="text-right"
             onChangeText={(typed) => setCalculator({ sum: typed, isResult: false, memory })}
             onSubmitEditing={() => press('=')}
           />

@@ -13,13 +13,14 @@ export interface SumInputProps extends Pick<
   label: string;
   value: string;
   isSmall?: boolean;
+  className?: string;
 }
 
 /**
  * The text box that a keypad types into. It calls up no soft keyboard, yet takes pasted text and a
  * hardware keyboard, and it wraps so that all of a long sum stays in view.
  */
-export function SumInput({ label, isSmall, ...props }: SumInputProps) {
+export function SumInput({ label, isSmall, className = '', ...props }: SumInputProps) {
   const colors = useColors();
   const size = isSmall || props.value.length > LONG_SUM ? 'text-heading' : 'text-hero';
   return (
@@ -34,7 +35,7 @@ export function SumInput({ label, isSmall, ...props }: SumInputProps) {
       placeholderTextColor={colors.field}
       cursorColor={colors.brand}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      className={`p-0 text-right font-strong text-ink web:outline-none web:[field-sizing:content] ${size}`}
+      className={`p-0 font-strong text-ink web:outline-none web:[field-sizing:content] ${size} ${className}`}
       {...props}
     />
   );

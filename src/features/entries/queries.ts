@@ -1,15 +1,30 @@
 import type { DayRange } from '@bakinama/core/days';
 
+import { readContact, type ContactInBook } from '@/data/contacts/reads';
 import type { EntryPlace } from '@/data/entries/order';
-import { readDeletedPage, readEntry, readEntryPage, type LedgerLine } from '@/data/entries/reads';
+import {
+  readDeletedPage,
+  readEntry,
+  readEntryPage,
+  type EntryStory,
+  type LedgerLine,
+} from '@/data/entries/reads';
 import { searchBookEntries, searchContactEntries } from '@/data/entries/search';
 import { readLedgerTotals, type TotalsScope } from '@/data/entries/totals';
 import { usePagedRead, useRead } from '@/hooks/use-read';
 
 const topics = ['LedgerEntry', 'EntryEdit', 'Contact'] as const;
 
+export interface EntryOfContact extends EntryStory {
+  contact: ContactInBook;
+}
+
 export function useEntry(id: string) {
-  return useRead({ key: ['entry', id], topics }, (db) => readEntry(db, id));
+  return useRead<EntryOfContact | null>({ key: ['entry', id], topics }, async (db) => {
+    const story = await readEntry(db, id);
+    const contact = story && (await readContact(db, story.entry.contactId));
+    return story && contact && { ...story, contact };
+  });
 }
 
 export function useEntries(contactId: string) {
