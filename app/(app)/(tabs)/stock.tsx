@@ -1,6 +1,1 @@
-import { TabScreen } from '@/features/shell/TabScreen';
-import { useWording } from '@/providers/WordingProvider';
-
-export default function StockTab() {
-  return <TabScreen title={useWording().t('common.tabStock')} />;
-}
+export { StockScreen as default } from '@/features/stock/StockScreen';

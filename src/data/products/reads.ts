@@ -1,8 +1,13 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import { matchName } from '../name-match';
 import { PAGE_SIZE, pageOf } from '../page';
 import { invoices, products, stockMoves, type Product, type StockMove } from '../schema/trade';
 import type { Db } from '../store/store';
+
+export interface FoundProduct extends Product {
+  rank: number;
+}
 
 export interface ListedMove extends StockMove {
   invoiceNumber: string | null;
@@ -15,6 +20,28 @@ export function readProducts(db: Db, ids: string[]): Promise<Product[]> {
 
 export async function readProduct(db: Db, id: string): Promise<Product | null> {
   return (await readProducts(db, [id]))[0] ?? null;
+}
+
+/** A page of the shop's products that `typed` finds: best match, then by name, after `last`. */
+export async function searchProducts(
+  db: Db,
+  shopId: string,
+  typed: string,
+  last: FoundProduct | null,
+) {
+  const { where, rank } = matchName(products, typed);
+  const columns = { ...getTableColumns(products), rank };
+  // Without a rank in front, the index gives the order and only one page is read.
+  const keys = [...(typed === '' ? [] : (['rank'] as const)), 'searchKey', 'id'] as const;
+  const order = keys.map((key) => columns[key]);
+  const isLater = last ? sql`${order} > ${keys.map((key) => last[key])}` : undefined;
+  const rows: FoundProduct[] = await db
+    .select(columns)
+    .from(products)
+    .where(and(eq(products.shopId, shopId), eq(products.deleted, false), where, isLater))
+    .orderBy(...order)
+    .limit(PAGE_SIZE);
+  return pageOf(rows, (product) => product);
 }
 
 /** A page of a product's stock moves, newest first, starting after `last`. */

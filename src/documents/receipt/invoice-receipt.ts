@@ -27,12 +27,6 @@ export function invoiceReceipt({ t, format }: Wording, invoice: FullInvoice): Re
     { kind: 'centre', text: shop.name, bold: true, large: true },
     shop.address !== null && { kind: 'centre', text: shop.address },
     { kind: 'rule' },
-    invoice.status === 'deleted' && {
-      kind: 'centre',
-      text: t('invoices.deleted'),
-      bold: true,
-      large: true,
-    },
     { kind: 'pair', left: invoiceTitle(t, kind), right: invoice.number, bold: true },
     { kind: 'pair', left: format.shortDay(invoice.day), right: format.time(invoice.date) },
     contact && { kind: 'left', text: `${partyLabel(t, kind)}: ${contact.name}` },

@@ -1,0 +1,53 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { PickerField } from '@/components/forms/PickerField';
+import { IconButton } from '@/components/ui/IconButton';
+import { partyLabel } from '@/i18n/invoice-terms';
+import { useWording } from '@/providers/WordingProvider';
+
+import { ContactChooser } from '../contacts/ContactChooser';
+import { useContact } from '../contacts/queries';
+import type { InvoiceFieldProps } from './invoice-form';
+
+interface PartyFieldProps extends InvoiceFieldProps {
+  isChoosing: boolean;
+  onChoosingChange(isChoosing: boolean): void;
+}
+
+/** The customer of a sale or the supplier of a purchase. */
+export function PartyField({ control, kind, isChoosing, onChoosingChange }: PartyFieldProps) {
+  const { t } = useWording();
+  const {
+    field: { value: contactId, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'contactId' });
+  const contact = useContact(contactId ?? '').data;
+  return (
+    <View className="flex-row items-end gap-1">
+      <View className="flex-1">
+        <PickerField
+          label={partyLabel(t, kind)}
+          text={contact?.name ?? t('invoices.chooseContact')}
+          icon="account-outline"
+          error={error?.message}
+          onPress={() => onChoosingChange(true)}
+        />
+      </View>
+      {contactId !== null && (
+        <IconButton
+          icon="close"
+          label={t('invoices.clearContact')}
+          onPress={() => onChange(null)}
+        />
+      )}
+      {isChoosing && (
+        <ContactChooser
+          role={kind === 'sale' ? 'customer' : 'supplier'}
+          onChoose={({ id }) => onChange(id)}
+          onClose={() => onChoosingChange(false)}
+        />
+      )}
+    </View>
+  );
+}
