@@ -20,19 +20,18 @@ export function startLedgerTable(
   { voice, openingPaisa, caption }: LedgerLayout,
 ) {
   const { money } = wording.format;
-  const table = startAccountTable(pager, wording, {
+  return startAccountTable<PrintedEntry>(pager, wording, {
     caption,
-    opening: openingPaisa === null ? null : { label: voice.broughtForward, total: openingPaisa },
+    opening: { label: voice.broughtForward, total: openingPaisa },
     rises: { title: voice.creditColumn, tone: 'red' },
     falls: { title: voice.paymentColumn, tone: 'green' },
     totalTitle: voice.balanceColumn,
     showChange: money,
     showTotal: (paisa) => (paisa < 0 ? `${voice.ownerOwes} ${money(-paisa)}` : money(paisa)),
+    describe: (entry) => ({
+      what: voice.entry(entry),
+      note: entry.note,
+      change: entry.signedPaisa,
+    }),
   });
-
-  function add(entry: PrintedEntry) {
-    const { day, note, signedPaisa } = entry;
-    table.add({ day, what: voice.entry(entry), note, change: signedPaisa });
-  }
-  return { ...table, add };
 }

@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '@bakinama/core/days';
-import { and, between, count, eq, lt, sql } from 'drizzle-orm';
+import { and, between, count, lt } from 'drizzle-orm';
 
 import { readContact } from '../contacts/reads';
 import { oldestFirst, type EntryPlace } from '../entries/order';
@@ -9,14 +9,13 @@ import { ledgerEntries } from '../schema/ledger';
 import type { Db } from '../store/store';
 import { BATCH_SIZE, forEachRow, restOfPeriod } from './batch';
 import { readIssuer } from './issuer';
+import { sumOf } from './sum';
 
 const { id, day, date, type, purpose, note, signedPaisa } = ledgerEntries;
 
-const balanceChange = sql<number>`coalesce(sum(${signedPaisa}), 0)`;
-
 export async function readBalanceBefore(db: Db, contactId: string, firstDay: Day): Promise<number> {
   const [before] = await db
-    .select({ paisa: balanceChange })
+    .select({ paisa: sumOf(signedPaisa) })
     .from(ledgerEntries)
     .where(and(ofContact(contactId), lt(day, firstDay)));
   return before?.paisa ?? 0;
@@ -42,7 +41,7 @@ export type PrintedEntry = Awaited<ReturnType<typeof readEntryBatch>>[number];
 export async function readStatementOutline(db: Db, contactId: string, { from, to }: DayRange) {
   const openingPaisa = await readBalanceBefore(db, contactId, from);
   const [period] = await db
-    .select({ entries: count(), paisa: balanceChange })
+    .select({ entries: count(), paisa: sumOf(signedPaisa) })
     .from(ledgerEntries)
     .where(and(ofContact(contactId), between(day, from, to)));
   return { entryCount: period?.entries ?? 0, closingPaisa: openingPaisa + (period?.paisa ?? 0) };

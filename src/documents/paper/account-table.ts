@@ -11,23 +11,21 @@ interface Side {
   tone: Tone;
 }
 
-interface AccountLayout extends Omit<TableLayout, 'columns'> {
+interface AccountLayout<Row> extends Omit<TableLayout, 'columns'> {
   rises: Side;
   falls: Side;
   totalTitle: string;
   showChange(change: number): string;
   showTotal(total: number): string;
-}
-
-interface Movement {
-  day: Day;
-  what: string;
-  note: string | null;
-  change: number;
+  describe(row: Row): { what: string; note: string | null; change: number };
 }
 
 /** Dated rises and falls with the balance after each: a contact's ledger, cash or stock. */
-export function startAccountTable(pager: Pager, { t, format }: Wording, layout: AccountLayout) {
+export function startAccountTable<Row extends { day: Day }>(
+  pager: Pager,
+  { t, format }: Wording,
+  layout: AccountLayout<Row>,
+) {
   const { rises, falls, showChange, showTotal } = layout;
   const table = startTable(pager, t, {
     ...layout,
@@ -40,10 +38,11 @@ export function startAccountTable(pager: Pager, { t, format }: Wording, layout: 
     ],
   });
 
-  function add({ day, what, note, change }: Movement) {
+  function add(row: Row) {
+    const { what, note, change } = layout.describe(row);
     const amount = figure(showChange(Math.abs(change)), 'body', (change > 0 ? rises : falls).tone);
     const cells = [
-      figure(format.shortDay(day), 'small', 'muted'),
+      figure(format.shortDay(row.day), 'small', 'muted'),
       [text(what), remark(note)],
       change > 0 ? amount : [],
       change > 0 ? [] : amount,
@@ -51,5 +50,5 @@ export function startAccountTable(pager: Pager, { t, format }: Wording, layout: 
     ];
     table.add(cells, change);
   }
-  return { ...table, add };
+  return { add, close: table.close };
 }

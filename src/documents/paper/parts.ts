@@ -66,8 +66,8 @@ export function card(left: Cell, right: Cell): Block[] {
   return [row([{}, { width: 300, isRight: true }], [left, right], 'card'), gap(16)];
 }
 
-export function sectionTitle(title: string): Block[] {
-  return [gap(10), row([{}], [text(dotted(title), 'heading')])];
+export function sectionTitle(title: string, ...details: Content[]): Block[] {
+  return [gap(10), row([{}], [[text(dotted(title), 'heading'), ...details]])];
 }
 
 /** Amounts at the right of the page, under a table. */

@@ -16,8 +16,8 @@ export interface TableLayout {
   caption?: Block[];
   /** Writes the running total. Given, the total is carried from page to page. */
   showTotal?(total: number): string;
-  /** The total before the first row, and what to call it. */
-  opening?: { label: string; total: number } | null;
+  /** The total before the first row, and what to call it. A null total gets no line. */
+  opening?: { label: string; total: number | null };
 }
 
 /** A table that repeats its head, and carries its running total, on every page that it reaches. */
@@ -39,7 +39,7 @@ export function startTable(pager: Pager, t: TFunction, layout: TableLayout) {
     pager.add(...head, ...totalLine(t('documents.broughtOver')));
   }
 
-  const top = [...head, ...(opening ? totalLine(opening.label) : [])];
+  const top = [...head, ...(opening && opening.total !== null ? totalLine(opening.label) : [])];
   if (heightOf(top) + FIRST_LINES_HEIGHT > pager.room()) pager.turn();
   pager.add(...top);
 

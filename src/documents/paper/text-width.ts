@@ -2,7 +2,8 @@ import { memoize } from 'es-toolkit/function';
 
 /** The characters of Noto Sans Bengali, by their width in ems rounded up. The first match counts. */
 const WIDTHS: [number, RegExp][] = [
-  [0, /[\u0981\u09bc\u09c1-\u09c4\u09cd\u200c-\u200d\ufe0f]/],
+  [0, /[\u0981\u09bc\u09cd\u200c-\u200d\ufe0f]/],
+  [0.25, /[\u09c1-\u09c4]/],
   [0.3, /[ '‘’!(),.:;Jijl·\u09be-\u09c0\u09d7]/],
   [0.4, /[-If/[\\\]`।\u09c7-\u09c8]/],
   [0.45, /["“”_rt{}\u0982-\u0983]/],

@@ -62,12 +62,11 @@ export const documents = {
   },
   makePdf: { bn: 'PDF বানান', en: 'Make PDF' },
   making: { bn: 'PDF তৈরি হচ্ছে', en: 'Making the PDF' },
-  progress: {
-    bn: '{{total, number}}টির মধ্যে {{done, number}}টি হয়েছে',
-    en: '{{done, number}} of {{total, number}} records',
+  ready_one: { bn: 'PDF তৈরি হয়েছে।', en: 'Your PDF is ready.' },
+  ready_other: {
+    bn: '{{count, number}}টি PDF তৈরি হয়েছে।',
+    en: '{{count, number}} PDFs are ready.',
   },
-  ready_one: { bn: 'PDF তৈরি হয়েছে', en: 'Your PDF is ready' },
-  ready_other: { bn: '{{count, number}}টি PDF তৈরি হয়েছে', en: '{{count, number}} PDFs are ready' },
   keepHint: {
     bn: 'রেখে দিতে চাইলে শেয়ার করে ফোনে বা ড্রাইভে সেভ করুন।',
     en: 'To keep a file, share it to your phone’s files or to a drive.',
@@ -79,10 +78,10 @@ export const documents = {
   pageCount_other: { bn: '{{count, number}} পাতা', en: '{{count, number}} pages' },
   gave: { bn: 'দিলাম', en: 'Gave' },
   got: { bn: 'পেলাম', en: 'Got' },
-  prices: {
-    bn: 'কেনা দাম {{buy}} · বিক্রির দাম {{sell}}',
-    en: 'Buy price {{buy}} · Sell price {{sell}}',
-  },
   deletedProduct: { bn: 'মুছে ফেলা পণ্য', en: 'Deleted product' },
   adjust: { bn: 'স্টক ঠিক করা', en: 'Adjustment' },
+  stockIn: { bn: 'বাড়লো', en: 'In' },
+  stockOut: { bn: 'কমলো', en: 'Out' },
+  stockOn: { bn: '{{date}} তারিখের স্টক', en: 'Stock on {{date}}' },
+  percent: { bn: '{{percent, number}}%', en: '{{percent, number}}%' },
 } as const satisfies Catalog;

@@ -1,0 +1,66 @@
+import { BarChart } from '@/components/ui/BarChart';
+import { Card } from '@/components/ui/Card';
+import { FigureLine } from '@/components/ui/FigureLine';
+import { Money } from '@/components/ui/Money';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import type { Report } from '@/data/reports/report';
+import { reportFigures, type ReportSection } from '@/documents/report-figures';
+import { useWording } from '@/providers/WordingProvider';
+
+/** From ten lakh taka on, the largest type no longer fits a small phone. */
+const LONG_AMOUNT_PAISA = 10_00_000_00;
+
+function SectionCard({ title, sums, isChart, note }: ReportSection) {
+  return (
+    <Card role="group" aria-label={title}>
+      <Text role="heading" strong>
+        {title}
+      </Text>
+      {isChart ? (
+        <BarChart bars={sums.map(({ label, paisa, tone }) => ({ label, paisa, fill: tone }))} />
+      ) : (
+        sums.map(({ label, paisa, tone, isTotal }) => (
+          <FigureLine key={label} {...{ label, paisa, tone, isTotal }} />
+        ))
+      )}
+      {note ? (
+        <Text size="small" tone="muted" className="pt-1">
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+interface ReportCardsProps {
+  report: Report;
+}
+
+export function ReportCards({ report }: ReportCardsProps) {
+  const { t } = useWording();
+  const { main, beside, sections } = reportFigures(t, report);
+  const size = main.paisa < LONG_AMOUNT_PAISA ? 'hero' : 'title';
+  return (
+    <>
+      <Panel
+        strip={
+          <FigureLine
+            tone="onPanel"
+            testID="report-beside"
+            label={beside.label}
+            paisa={beside.paisa}
+          />
+        }
+      >
+        <Text size="small" tone="onPanel">
+          {main.label}
+        </Text>
+        <Money testID="report-main" size={size} tone="onPanel" paisa={main.paisa} />
+      </Panel>
+      {sections.map((section) => (
+        <SectionCard key={section.title} {...section} />
+      ))}
+    </>
+  );
+}
