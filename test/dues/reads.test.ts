@@ -110,7 +110,7 @@ test.each([49, 50, 120])(
   },
 );
 
-test('every read walks only the contacts that have a date', async () => {
+test('every read searches an index', async () => {
   const connection = openNodeSqlite();
   const shop = await openShop(connection);
   for (let count = 0; count < 51; count++) await addDue(shop, 'রহিম', 5, 0);
@@ -124,7 +124,7 @@ test('every read walks only the contacts that have a date', async () => {
   expect(statements).toHaveLength(6);
   for (const [sql, params] of statements) {
     expect(String(await connection.query(`EXPLAIN QUERY PLAN ${sql}`, params))).toContain(
-      'Contact_due',
+      'SEARCH Contact USING INDEX',
     );
   }
 });

@@ -42,9 +42,9 @@ CREATE TABLE `Contact` (
 );
 --> statement-breakpoint
 CREATE INDEX `Contact_recent` ON `Contact` (`bookId`,`activeAt`,`id`);--> statement-breakpoint
-CREATE INDEX `Contact_due` ON `Contact` (`bookId`,`balancePaisa`,`id`,`nextPayDate`) WHERE "Contact"."nextPayDate" is not null;--> statement-breakpoint
 CREATE INDEX `Contact_name` ON `Contact` (`bookId`,`searchKey`,`id`);--> statement-breakpoint
 CREATE INDEX `Contact_balance` ON `Contact` (`bookId`,`balancePaisa`,`id`,`archived`,`deleted`);--> statement-breakpoint
+CREATE INDEX `Contact_due` ON `Contact` (`nextPayDate`) WHERE "Contact"."nextPayDate" is not null;--> statement-breakpoint
 CREATE TABLE `EntryEdit` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

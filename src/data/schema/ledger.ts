@@ -38,9 +38,6 @@ export const contacts = sqliteTable(
   },
   (contact) => [
     index('Contact_recent').on(contact.bookId, contact.activeAt, contact.id),
-    index('Contact_due')
-      .on(contact.bookId, contact.balancePaisa, contact.id, contact.nextPayDate)
-      .where(isNotNull(contact.nextPayDate)),
     index('Contact_name').on(contact.bookId, contact.searchKey, contact.id),
     index('Contact_balance').on(
       contact.bookId,
@@ -49,6 +46,7 @@ export const contacts = sqliteTable(
       contact.archived,
       contact.deleted,
     ),
+    index('Contact_due').on(contact.nextPayDate).where(isNotNull(contact.nextPayDate)),
   ],
 );
 

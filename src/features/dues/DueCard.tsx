@@ -9,8 +9,27 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
+import { useAreRemindersOff } from '../reminders/permission';
 import { dueTitleKey } from './due-title';
-import { useDueTotals } from './queries';
+import { useDueTotals, useHasDatedDues } from './queries';
+
+interface QuietDayProps {
+  /** How many are due in other books. */
+  elsewhere: number;
+}
+
+/** With nobody due in this book, names the reason there may still be to open the page. */
+function QuietDay({ elsewhere }: QuietDayProps) {
+  const { t } = useWording();
+  const areOff = useAreRemindersOff();
+  const hasDates = useHasDatedDues();
+  const quiet = t(areOff && hasDates ? 'dues.remindersOff' : 'dues.nobody');
+  return (
+    <Text size="small" tone="muted">
+      {elsewhere > 0 ? t('dues.elsewhere', { count: elsewhere }) : quiet}
+    </Text>
+  );
+}
 
 /** The home screen's line that leads to Due today, with how many are due and how much. */
 export function DueCard() {
@@ -18,7 +37,6 @@ export function DueCard() {
   const { book } = useWorkspace();
   const { here, elsewhere, isRead } = useDueTotals();
   const count = sumBy(here, (total) => total.count);
-  const otherCount = sumBy(elsewhere, (total) => total.count);
   const namesSides = here.some(({ side }) => side === 'toPay');
 
   return (
@@ -52,9 +70,7 @@ export function DueCard() {
             </View>
           ))}
           {isRead && count === 0 && (
-            <Text size="small" tone="muted">
-              {otherCount > 0 ? t('dues.elsewhere', { count: otherCount }) : t('dues.nobody')}
-            </Text>
+            <QuietDay elsewhere={sumBy(elsewhere, (total) => total.count)} />
           )}
         </View>
       </View>

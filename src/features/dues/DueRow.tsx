@@ -2,12 +2,9 @@ import type { BookKind } from '@bakinama/core/records';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
-import { Balance } from '@/components/ui/Balance';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { sideOf } from '@/data/dues/due';
 import type { Contact } from '@/data/schema/ledger';
 import { canRemind } from '@/documents/messages/reminder';
@@ -16,6 +13,8 @@ import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useDevices, useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
+import { ContactRow } from '../contacts/ContactRow';
+import { entryTone } from '../entries/kinds';
 import { useReminder } from '../messages/use-messages';
 import { PayDateBadge } from './PayDateBadge';
 
@@ -63,7 +62,7 @@ function DueActions({ contact, bookKind }: DueRowProps) {
         </>
       )}
       <Button
-        variant={entry.type === 'payment' ? 'green' : 'primary'}
+        variant={entryTone(entry.type)}
         label={ledgerTerms(t, bookKind).entry(entry)}
         onPress={() =>
           router.navigate({ pathname: '/contacts/[id]/entry', params: { id, ...entry } })
@@ -75,24 +74,27 @@ function DueActions({ contact, bookKind }: DueRowProps) {
 }
 
 export function DueRow({ contact, bookKind }: DueRowProps) {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const today = useToday();
-  const { id, name, phone, address, nextPayDate } = contact;
-  const number = phone ? format.phone(phone) : t('dues.noNumber');
+  const { nextPayDate } = contact;
+  // A second date beside the days overdue would be read as the payment date.
+  const withoutActivity = { ...contact, lastEntryDay: null };
   return (
-    <View role="group" aria-label={name} testID="due-row" className="border-b border-line pb-3">
-      <Row
-        title={name}
-        subtitle={address ? `${address} · ${number}` : number}
-        leading={<Avatar name={name} photoUrl={contact.photoUrl} />}
-        trailing={<Balance paisa={contact.balancePaisa} bookKind={bookKind} />}
-        onPress={() => router.navigate(`/contacts/${id}`)}
-      />
-      <View className="flex-row flex-wrap gap-1 pb-2">
-        {nextPayDate ? <PayDateBadge day={nextPayDate} /> : null}
-        {contact.remindedOn === today && (
-          <Badge tone="green" icon="check" label={t('dues.reminded')} />
-        )}
+    <View
+      role="group"
+      aria-label={contact.name}
+      testID="due-row"
+      className="gap-2 border-b border-line pb-3"
+    >
+      <View>
+        <ContactRow isFound isRuled={false} contact={withoutActivity} bookKind={bookKind} />
+        <View className="-mt-1 flex-row flex-wrap gap-1">
+          {nextPayDate !== null && nextPayDate < today && <PayDateBadge day={nextPayDate} />}
+          {!contact.phone && <Badge icon="phone-off-outline" label={t('dues.noNumber')} />}
+          {contact.remindedOn === today && (
+            <Badge tone="green" icon="check" label={t('dues.reminded')} />
+          )}
+        </View>
       </View>
       <DueActions contact={contact} bookKind={bookKind} />
     </View>

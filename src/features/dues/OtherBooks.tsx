@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -43,7 +43,14 @@ export function OtherBooks({ totals }: OtherBooksProps) {
   return (
     <View>
       <SectionTitle>{t('dues.otherBooks')}</SectionTitle>
-      <View className="flex-row flex-wrap gap-x-2">{allBooks.map(renderPointer)}</View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-5"
+        contentContainerClassName="gap-2 px-5"
+      >
+        {allBooks.map(renderPointer)}
+      </ScrollView>
     </View>
   );
 }

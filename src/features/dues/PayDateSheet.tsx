@@ -27,12 +27,13 @@ export function PayDateSheet({ value, bookKind, onChange, onClose }: PayDateShee
   const today = useToday();
   const askPermission = useAskPermission();
   const title = ledgerTerms(t, bookKind).label('payDate');
+  const thisMonth = periodAround('month', today);
   const shortcuts = uniqBy(
     [
       { value: today, label: t('common.today') },
       { value: shiftDay(today, 1), label: t('common.tomorrow') },
       { value: shiftDay(today, 7), label: t('dues.inAWeek') },
-      { value: shiftDay(periodAround('month', today).to, 1), label: t('dues.nextMonth') },
+      { value: shiftDay(thisMonth.to, 1), label: t('dues.nextMonth') },
     ],
     (shortcut) => shortcut.value,
   );
@@ -61,8 +62,8 @@ export function PayDateSheet({ value, bookKind, onChange, onClose }: PayDateShee
       }
     >
       <Choices label={title} options={shortcuts} value={value} onChange={choose} />
-      {/* A date that has passed would open the calendar on a month that is over. */}
-      <Calendar value={value && value >= today ? value : null} onChange={choose} />
+      {/* An old date would open the calendar on a month that is over. */}
+      <Calendar value={value && value >= thisMonth.from ? value : null} onChange={choose} />
     </Sheet>
   );
 }

@@ -9,6 +9,10 @@ export const usePermission = create<{ permission: Permission | null }>(() => ({
   permission: null,
 }));
 
+export function useAreRemindersOff(): boolean {
+  return usePermission(({ permission }) => permission !== null && permission !== 'granted');
+}
+
 export async function refreshPermission(notifications: Notifications): Promise<void> {
   usePermission.setState({ permission: await notifications.permission() });
 }

@@ -11,7 +11,7 @@ export const dues = {
   toPay: { bn: 'আজ দেবো', en: 'To pay today' },
   toGetSection: { bn: 'যাদের কাছে পাবো', en: 'They owe me' },
   toPaySection: { bn: 'যাদের দেবো', en: 'I owe them' },
-  all: { bn: 'সবাই', en: 'All' },
+  remindersOff: { bn: 'রিমাইন্ডার বন্ধ', en: 'Reminders are off' },
   onlyToGet: { bn: 'পাবো', en: 'To get' },
   onlyToPay: { bn: 'দেবো', en: 'To pay' },
   show: { bn: 'কাদের দেখাবে', en: 'Show' },

@@ -5,15 +5,8 @@ export const reminders = {
   channel: { bn: 'টাকার তারিখের রিমাইন্ডার', en: 'Payment date reminders' },
   digestTitle: { bn: 'আজ টাকার তারিখ', en: 'Money due today' },
   others: { bn: 'আরও {{count, number}} জন', en: '{{count, number}} more' },
-  askPermission: {
-    bn: 'নোটিফিকেশন চালু না করলে তারিখের দিন ফোন মনে করিয়ে দেবে না।',
-    en: 'Allow notifications to be reminded on the day.',
-  },
   allow: { bn: 'চালু করুন', en: 'Allow' },
-  blocked: {
-    bn: 'নোটিফিকেশন বন্ধ আছে, তাই তারিখের দিন ফোন মনে করিয়ে দেবে না।',
-    en: 'Notifications are off, so the phone will not remind you on the day.',
-  },
+  off: { bn: 'নোটিফিকেশন বন্ধ, রিমাইন্ডার আসবে না', en: 'No reminders while notifications are off' },
   time: { bn: 'রিমাইন্ডারের সময়', en: 'Reminder time' },
   around: { bn: '{{time}} নাগাদ', en: 'Around {{time}}' },
   explanation: {
