@@ -2,8 +2,8 @@ import { readAmount } from '../input/numbers';
 import { problemKey, typedField, type Reading } from '../input/problems';
 import { MAX_AMOUNT_PAISA } from '../limits';
 import { tidy } from '../text';
-import { evaluate } from './evaluate';
-import { round } from './fraction';
+import { evaluate, isSum } from './evaluate';
+import { round, type Fraction } from './fraction';
 
 export interface WorkedAmount {
   paisa: number;
@@ -14,8 +14,8 @@ export interface WorkedAmount {
 }
 
 /** The result of a sum as an amount, rounded half up to the paisa. */
-export function workOutAmount(sum: string): Reading<WorkedAmount> {
-  const reading = evaluate(sum);
+export function workOutAmount(sum: string, results?: Fraction[]): Reading<WorkedAmount> {
+  const reading = evaluate(sum, results);
   if ('problem' in reading) return reading;
   const { number, isRounded } = round(reading.value, 2);
   const paisa = number.times(100);
@@ -24,13 +24,11 @@ export function workOutAmount(sum: string): Reading<WorkedAmount> {
   return { value: { paisa: paisa.abs().toNumber(), isSum: true, isRounded } };
 }
 
-const OPERATOR_AFTER_TEXT = /\S\s*[-–−+*x×/÷%]/i;
-
 /** Reads a plain amount by its own strict rules, and anything with an operator as a sum. */
 export function readAmountOrSum(typed: string): Reading<WorkedAmount> {
   const plain = readAmount(typed);
   if ('value' in plain) return { value: { paisa: plain.value, isSum: false, isRounded: false } };
-  return OPERATOR_AFTER_TEXT.test(typed) ? workOutAmount(typed) : plain;
+  return isSum(typed) ? workOutAmount(typed) : plain;
 }
 
 function readPaisa(typed: string): Reading<number> {

@@ -19,6 +19,10 @@ export function negate({ top, bottom }: Fraction): Fraction {
   return { top: top.neg(), bottom };
 }
 
+export function absolute({ top, bottom }: Fraction): Fraction {
+  return { top: top.abs(), bottom: bottom.abs() };
+}
+
 export function multiply(a: Fraction, b: Fraction): Fraction {
   return { top: a.top.times(b.top), bottom: a.bottom.times(b.bottom) };
 }
@@ -35,4 +39,11 @@ Cutting.RM = Big.roundDown;
 export function round({ top, bottom }: Fraction, places: number) {
   const number = Cutting(top).div(bottom).round(places, Big.roundHalfUp);
   return { number, isRounded: !number.times(bottom).eq(top) };
+}
+
+export const SHOWN_DECIMALS = 8;
+
+/** A value as the calculator's display has it. */
+export function shown(value: Fraction) {
+  return round(value, SHOWN_DECIMALS);
 }

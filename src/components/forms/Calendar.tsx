@@ -23,6 +23,8 @@ import { Stepper } from './Stepper';
 export interface CalendarProps {
   value: Day | null;
   onChange(day: Day): void;
+  /** The day from which a year ahead is counted, where the phone's clock is in doubt. */
+  knownDay?: Day;
 }
 
 /** The month's days in rows of seven, with null where a week runs into another month. */
@@ -35,11 +37,11 @@ function weeksOf(month: Day): (Day | null)[][] {
 }
 
 /** A month whose weeks start on Saturday. Days over a year ahead cannot be chosen. */
-export function Calendar({ value, onChange }: CalendarProps) {
+export function Calendar({ value, onChange, knownDay }: CalendarProps) {
   const { t, format } = useWording();
   const today = useToday();
   const [month, setMonth] = useState(value ?? today);
-  const latest = latestAllowedDay(today);
+  const latest = latestAllowedDay(knownDay ?? today);
   const move = (months: number) => setMonth(shiftMonth(month, months));
 
   function renderDay(day: Day | null, column: number) {

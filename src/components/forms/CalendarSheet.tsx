@@ -13,7 +13,7 @@ interface CalendarSheetProps extends CalendarProps {
 }
 
 /** Picks the day on which something happened, and closes. */
-export function CalendarSheet({ title, value, onChange, onClose }: CalendarSheetProps) {
+export function CalendarSheet({ title, value, onChange, knownDay, onClose }: CalendarSheetProps) {
   const { t } = useWording();
   const today = useToday();
   const shortcuts = [
@@ -27,7 +27,7 @@ export function CalendarSheet({ title, value, onChange, onClose }: CalendarSheet
   return (
     <Sheet title={title} onClose={onClose}>
       <Choices label={title} options={shortcuts} value={value} onChange={choose} />
-      <Calendar value={value} onChange={choose} />
+      <Calendar value={value} knownDay={knownDay} onChange={choose} />
     </Sheet>
   );
 }

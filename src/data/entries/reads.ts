@@ -89,6 +89,6 @@ export async function readEntry(db: Db, id: string): Promise<EntryStory | null> 
     .select()
     .from(entryEdits)
     .where(eq(entryEdits.entryId, id))
-    .orderBy(desc(entryEdits.updatedAt), desc(entryEdits.id));
+    .orderBy(desc(entryEdits.date), desc(entryEdits.id));
   return { entry, history };
 }

@@ -33,10 +33,12 @@ export async function postEntry(action: Action, entry: NewEntry): Promise<Posted
   const id = await action.create('LedgerEntry', { ...entry, bookId, deleted: false });
   const balancePaisa = before + signedPaisa(entry);
 
-  // A date left from a settled debt would make the new one overdue at once.
-  const startsDebt =
-    isLoan(entry) && balancePaisa !== 0 && Math.sign(balancePaisa) !== Math.sign(before);
-  const clears = startsDebt && nextPayDate !== null && nextPayDate < dayOf(action.createdAt);
+  // A settled debt's date would make a new loan overdue at once, or an overpayment fall due.
+  const turns = balancePaisa !== 0 && Math.sign(balancePaisa) !== Math.sign(before);
+  const clears =
+    turns &&
+    nextPayDate !== null &&
+    (isLoan(entry) ? nextPayDate < dayOf(action.createdAt) : entry.purpose !== 'opening');
   if (clears) await action.update('Contact', contactId, { nextPayDate: null });
   return { id, contactId, balancePaisa, clearedPayDate: clears ? nextPayDate : null };
 }
@@ -75,7 +77,8 @@ async function revise(
     : action.update('LedgerEntry', id, patch));
   if (hasChanged) {
     const after = await loadEntry(action.tx, id);
-    const date = action.createdAt;
+    // Unlike a phone's clock, this rises with every change, so the history keeps its order.
+    const date = after.updatedAt;
     await action.create('EntryEdit', { entryId: id, kind, before, after, date, day: dayOf(date) });
   }
   return (await readAccount(action.tx, before.contactId)).balancePaisa;

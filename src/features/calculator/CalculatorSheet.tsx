@@ -2,6 +2,7 @@ import { workOutAmount } from '@bakinama/core/calculator/amount';
 import {
   pressKey,
   resultText,
+  startCalculator,
   type Calculator,
   type CalculatorKey,
 } from '@bakinama/core/calculator/calculator';
@@ -29,21 +30,21 @@ const ROWS = [
 ] as const;
 
 interface OutcomeProps {
-  sum: string;
+  calculator: Calculator;
   /** Why "Use amount" was refused. */
   refusal: InputProblem | null;
 }
 
 /** The live result, and what it becomes as an amount if that differs. */
-function Outcome({ sum, refusal }: OutcomeProps) {
+function Outcome({ calculator: { sum, shortened }, refusal }: OutcomeProps) {
   const { t, format } = useWording();
   if (refusal) return <FieldError messageKey={problemKey(refusal)} />;
   if (sum === '') return null;
-  const result = evaluate(sum);
+  const result = evaluate(sum, shortened);
   if ('problem' in result) return <FieldError messageKey={problemKey(result.problem)} />;
 
   const text = format.digits(resultText(result.value));
-  const amount = workOutAmount(sum);
+  const amount = workOutAmount(sum, shortened);
   return (
     <>
       {'value' in amount && amount.value.isRounded && (
@@ -66,14 +67,10 @@ interface CalculatorSheetProps {
 
 export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProps) {
   const { t, format } = useWording();
-  const [calculator, setCalculator] = useState<Calculator>(() => ({
-    sum: initial,
-    isResult: !/[+−×÷]/.test(initial),
-    memory: null,
-  }));
+  const [calculator, setCalculator] = useState(() => startCalculator(initial));
   const [refusedSum, setRefusedSum] = useState<string | null>(null);
-  const { sum, memory } = calculator;
-  const amount = workOutAmount(sum);
+  const { sum, memory, shortened } = calculator;
+  const amount = workOutAmount(sum, shortened);
 
   function press(key: CalculatorKey) {
     setCalculator((current) => {
@@ -105,7 +102,7 @@ export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProp
             label={t('calculator.sum')}
             value={sum}
             className="text-right"
-            onChangeText={(typed) => setCalculator({ sum: typed, isResult: false, memory })}
+            onChangeText={(typed) => setCalculator({ ...calculator, sum: typed, isResult: false })}
             onSubmitEditing={() => press('=')}
           />
           <View
@@ -113,7 +110,7 @@ export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProp
             className="min-h-8 flex-row flex-wrap items-center justify-end gap-x-2"
           >
             <Outcome
-              sum={sum}
+              calculator={calculator}
               refusal={refusedSum === sum && 'problem' in amount ? amount.problem : null}
             />
           </View>

@@ -22,7 +22,8 @@ export interface SumInputProps extends Pick<
  */
 export function SumInput({ label, isSmall, className = '', ...props }: SumInputProps) {
   const colors = useColors();
-  const size = isSmall || props.value.length > LONG_SUM ? 'text-heading' : 'text-hero';
+  const usualSize = isSmall ? 'text-title' : 'text-hero';
+  const size = props.value.length > LONG_SUM ? 'text-heading' : usualSize;
   return (
     <TextInput
       multiline

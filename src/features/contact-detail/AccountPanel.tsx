@@ -10,6 +10,7 @@ import { shownPayDate } from '@/data/dues/due';
 import { canRemindBySms } from '@/documents/messages/reminder';
 import { PayDateBadge } from '@/features/dues/PayDateBadge';
 import { useReminder } from '@/features/messages/use-messages';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -21,10 +22,15 @@ interface PanelActionProps {
 }
 
 function PanelAction({ icon, label, ...props }: PanelActionProps) {
+  const isCramped = useIsCramped();
   return (
-    <Touchable aria-label={label} className="min-h-12 shrink grow items-center px-1" {...props}>
-      <Icon name={icon} tone="onPanel" />
-      <Text size="small" tone="onPanel" className="text-center">
+    <Touchable
+      aria-label={label}
+      className="min-h-12 shrink grow items-center justify-center px-1"
+      {...props}
+    >
+      {!isCramped && <Icon name={icon} tone="onPanel" />}
+      <Text strong={isCramped} size="small" tone="onPanel" className="text-center">
         {label}
       </Text>
     </Touchable>
@@ -41,6 +47,7 @@ export function AccountPanel({ contact, onOpen }: AccountPanelProps) {
   const { t } = useWording();
   const { sms } = useReminder();
   const terms = ledgerTerms(t, contact.bookKind);
+  const isCramped = useIsCramped();
   const payDate = shownPayDate(contact);
   return (
     <Panel
@@ -66,16 +73,22 @@ export function AccountPanel({ contact, onOpen }: AccountPanelProps) {
       }
     >
       <View testID="balance" className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text strong size="heading" tone="onPanel">
+        <Text strong size={isCramped ? 'small' : 'heading'} tone="onPanel">
           {terms.direction(contact.balancePaisa)}
         </Text>
-        <Money size="hero" tone="onPanel" paisa={Math.abs(contact.balancePaisa)} />
+        <Money
+          size={isCramped ? 'title' : 'hero'}
+          tone="onPanel"
+          paisa={Math.abs(contact.balancePaisa)}
+        />
       </View>
       {payDate !== null && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text size="small" tone="onPanel">
-            {terms.label('payDate')}
-          </Text>
+          {!isCramped && (
+            <Text size="small" tone="onPanel">
+              {terms.label('payDate')}
+            </Text>
+          )}
           <PayDateBadge day={payDate} />
         </View>
       )}

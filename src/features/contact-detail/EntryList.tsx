@@ -33,7 +33,11 @@ function Lines({ contact, newestFirst, loadOlder }: LinesProps) {
   const subjectId = useFeedback(({ toast }) => toast?.subjectId);
   const index = lines.findIndex(({ id }) => id === subjectId);
   const toReveal = isFocused && index >= 0 ? subjectId : undefined;
-  const reveal = useEffectEvent(() => list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  const reveal = useEffectEvent(async () => {
+    await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    // The first scroll goes by estimated heights, and can stop short of the last row's end.
+    if (index === lines.length - 1) list.current?.scrollToEnd();
+  });
   useEffect(() => {
     if (toReveal) void reveal();
   }, [toReveal, height]);
@@ -46,7 +50,7 @@ function Lines({ contact, newestFirst, loadOlder }: LinesProps) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryRow entry={item} bookKind={contact.bookKind} />}
         initialScrollIndex={firstShown}
-        maintainVisibleContentPosition={{ disabled: false }}
+        maintainVisibleContentPosition={{ autoscrollToBottomThreshold: 0.1 }}
         onStartReached={loadOlder}
         onStartReachedThreshold={2}
         contentContainerStyle={{ paddingBottom: 8 }}

@@ -40,20 +40,31 @@ export function AmountBox({ control, name, isActive, button, ...input }: AmountB
       <View
         className={`flex-row items-center rounded-control border-2 bg-card pl-3 ${error ? 'border-red' : border}`}
       >
-        <View className="flex-1 pt-1">
-          <View className="flex-row flex-wrap gap-x-2">
+        <View className="flex-1">
+          <View className="min-h-8 flex-row flex-wrap items-center gap-x-2">
             <Text size="small" tone="muted">
               {input.label}
             </Text>
             {sum && (
-              <Text strong size="small" tone="link" testID={`${name}-result`} className="shrink">
+              <Text strong tone="link" testID={`${name}-result`} className="ml-auto shrink">
                 {sum.isRounded
                   ? t('calculator.rounded', { amount: format.money(sum.paisa) })
                   : `= ${format.money(sum.paisa)}`}
               </Text>
             )}
           </View>
-          <SumInput value={text} onChangeText={onChange} {...input} />
+          <View className="flex-row items-center gap-1">
+            <Text size="title" tone="muted">
+              ৳
+            </Text>
+            <SumInput
+              autoFocus={text === ''}
+              value={text}
+              onChangeText={onChange}
+              className="min-w-0 flex-1"
+              {...input}
+            />
+          </View>
         </View>
         {button}
       </View>

@@ -35,7 +35,6 @@ export function AmountBoxes({ editor }: AmountBoxesProps) {
     <>
       <AmountBox
         {...boxFor('amount')}
-        autoFocus
         label={t('common.amount')}
         isSmall={hasPaidNow}
         button={
@@ -49,7 +48,6 @@ export function AmountBoxes({ editor }: AmountBoxesProps) {
       {hasPaidNow && (
         <AmountBox
           {...boxFor('paidNow')}
-          autoFocus
           isSmall
           label={t(paidNowLabels[form.getValues('type')])}
           button={<IconButton icon="close" label={t('common.cancel')} onPress={dropPaidNow} />}

@@ -116,6 +116,7 @@ export function EntryChips({ editor, bookKind, balancePaisa }: EntryChipsProps) 
         <CalendarSheet
           title={t('common.date')}
           value={day ?? today}
+          knownDay={editor.knownDay}
           onChange={(chosen) => set('day', chosen)}
           onClose={() => setIsPickingDay(false)}
         />

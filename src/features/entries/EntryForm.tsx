@@ -1,4 +1,5 @@
 import { typeKey, type SumKey } from '@bakinama/core/calculator/keys';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
@@ -39,8 +40,10 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
   const { form, focus, set } = editor;
   const [type, purpose] = useWatch({ control: form.control, name: ['type', 'purpose'] });
   const account = { bookKind: contact.bookKind, balancePaisa: editing.balancePaisa };
+  const fields = useRef<ScrollView>(null);
 
   function press(name: AmountName, key: SumKey) {
+    if (name === 'amount') fields.current?.scrollTo({ y: 0 });
     set(name, format.digits(typeKey(form.getValues(name) ?? '', key)));
   }
 
@@ -59,7 +62,11 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
         />
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1 px-5">
+      <ScrollView
+        ref={fields}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-1 px-5"
+      >
         {editor.isRestored && (
           <Banner
             isCompact

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useReceiptMessage } from '@/features/messages/use-messages';
 import { RecordScreen } from '@/features/shell/RecordScreen';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useTask } from '@/hooks/use-task';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
@@ -69,6 +70,7 @@ export function EntryDetail({ entry, history, contact }: EntryOfContact) {
   const wording = useWording();
   const { t, format } = wording;
   const sendReceipt = useReceiptMessage();
+  const isCramped = useIsCramped();
   const terms = ledgerTerms(t, contact.bookKind);
   const balance = balanceText(wording, contact.bookKind, entry.balanceAfterPaisa);
   return (
@@ -94,7 +96,7 @@ export function EntryDetail({ entry, history, contact }: EntryOfContact) {
       <Card>
         <View>
           <Money
-            size="hero"
+            size={isCramped ? 'title' : 'hero'}
             paisa={entry.amountPaisa}
             tone={entry.deleted ? 'muted' : entryTone(entry.type)}
           />

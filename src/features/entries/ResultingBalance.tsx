@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { balanceTone } from '@/components/ui/Balance';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -23,14 +24,15 @@ interface ResultingBalanceProps {
 /** What the balance will be if the form is saved as it stands. */
 export function ResultingBalance({ control, bookKind, balancePaisa }: ResultingBalanceProps) {
   const { t } = useWording();
+  const isCramped = useIsCramped();
   const [type, amount, paidNow] = useWatch({ control, name: ['type', 'amount', 'paidNow'] });
   const after =
     balancePaisa + signedPaisa({ type, amountPaisa: paisaIn(amount) - paisaIn(paidNow) });
   return (
     <FigureLine
-      isTotal
+      isTotal={!isCramped}
       testID="resulting-balance"
-      label={`${t('entries.balanceAfter')}: ${ledgerTerms(t, bookKind).direction(after)}`}
+      label={t('entries.onceSaved', { direction: ledgerTerms(t, bookKind).direction(after) })}
       paisa={Math.abs(after)}
       tone={balanceTone(after)}
     />

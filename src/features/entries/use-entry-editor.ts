@@ -1,7 +1,6 @@
-import { dayOf } from '@bakinama/core/days';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type PathValue } from 'react-hook-form';
 
 import { goBack } from '@/components/layout/go-back';
@@ -9,13 +8,12 @@ import type { Store } from '@/data/store/store';
 import { useDraftKeeper } from '@/hooks/use-draft';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
-import { useDevices, useSession, useToday } from '@/providers/contexts';
-import { useWording } from '@/providers/WordingProvider';
-import { ask, dismissToast, showToast, type Toast } from '@/stores/feedback';
-import { hasClockGoneBack } from '@/sync/status';
+import { useDevices } from '@/providers/contexts';
+import { dismissToast, showToast, type Toast } from '@/stores/feedback';
 
 import type { AmountName } from './AmountBox';
 import { entrySchema, type TypedEntry, type ValidEntry } from './entry-form';
+import { useClockCheck } from './use-clock-check';
 
 export interface EntryEditing {
   draftKey: string;
@@ -29,8 +27,7 @@ export interface EntryEditing {
 
 /** The entry form's state: what is typed, where the keypad points, its draft, and saving. */
 export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) {
-  const { t, format } = useWording();
-  const { store, sync } = useSession();
+  const { knownDay, confirmToday } = useClockCheck();
   const { system } = useDevices();
   const [untouched] = useState(editing.untouched);
   const [focus, setFocus] = useState<AmountName | 'note'>('amount');
@@ -38,7 +35,7 @@ export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) 
   const [isRestored, setIsRestored] = useState(draft !== null);
 
   const form = useForm({
-    resolver: zodResolver(entrySchema(useToday(), editing.balancePaisa)),
+    resolver: zodResolver(entrySchema(knownDay, editing.balancePaisa)),
     defaultValues: draft ?? untouched,
   });
   const keeper = useDraftKeeper<TypedEntry>(editing.draftKey, form);
@@ -48,24 +45,19 @@ export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) 
   });
   const allowLeaving = useLeaveGuard(hasChanges, keeper.discard);
   if (isRestored && !hasChanges) setIsRestored(false);
-  useEffect(() => {
-    if (!hasChanges) void keeper.discard();
-  }, [hasChanges, keeper]);
+  const dropEmptyDraft = useEffectEvent(() => hasChanges || keeper.discard());
+  useEffect(() => () => void dropEmptyDraft(), []);
   // The last entry's toast would cover the form, with its Undo under a hurried thumb.
   useEffect(dismissToast, []);
 
-  async function isClockTrusted() {
-    if (!hasClockGoneBack(sync.status.getState(), store.now())) return true;
-    return ask({
-      title: t('entries.confirmDate', { day: format.day(dayOf(store.now())) }),
-      message: t('entries.clockWentBack'),
-      confirmLabel: t('entries.dateIsRight'),
-      cancelLabel: t('entries.chooseDate'),
-    });
+  function set<Name extends keyof TypedEntry>(name: Name, value: PathValue<TypedEntry, Name>) {
+    form.clearErrors(name);
+    form.setValue(name, value);
   }
 
   const [submit] = useSubmit(form, async (values) => {
-    if (values.day === null && !(await isClockTrusted())) {
+    if (values.day === null && !(await confirmToday())) {
+      set('day', knownDay);
       setIsPickingDay(true);
       return 'stay';
     }
@@ -75,11 +67,6 @@ export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) 
     goBack();
     showToast(toast);
   });
-
-  function set<Name extends keyof TypedEntry>(name: Name, value: PathValue<TypedEntry, Name>) {
-    form.clearErrors(name);
-    form.setValue(name, value);
-  }
 
   function startOver() {
     form.reset(untouched);
@@ -92,6 +79,7 @@ export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) 
     submit,
     focus,
     setFocus,
+    knownDay,
     isPickingDay,
     setIsPickingDay,
     isRestored,

@@ -52,6 +52,7 @@ export const entries = {
   paidNow: { bn: 'এখন জমা পেলাম', en: 'Paid now' },
   iPaidNow: { bn: 'এখন দিলাম', en: 'I paid now' },
   fullAmount: { bn: 'পুরো টাকা', en: 'Full amount' },
+  onceSaved: { bn: 'সেভ করলে {{direction}}', en: 'After: {{direction}}' },
   balanceAfter: { bn: 'এরপর', en: 'After this' },
   overBalance: { bn: 'যত বাকি তার বেশি মাফ করা যায় না', en: 'That is more than is owed' },
   draftRestored: { bn: 'আগে লিখেছিলেন, সেভ হয়নি', en: 'Typed earlier, not saved' },
