@@ -63,5 +63,7 @@ export function useDraftKeeper<Typed extends FieldValues>(
     () => subscribe({ formState: { values: true }, callback: () => keeper.keepSoon() }),
     [subscribe, keeper],
   );
+  // A form that is opened again at once must find what was typed last.
+  useEffect(() => keeper.keepSoon.flush, [keeper]);
   return keeper;
 }
