@@ -11,7 +11,7 @@ async function riceAndMohan(counter) {
 async function expectBooks(app, { stock, cashIn = 0, cashOut = 0, balance, direction }) {
   const { t, format } = app;
   await expect(
-    app.row('চাল').getByText(`${format.number(stock)} কেজি`, { exact: true }),
+    app.row(/^চাল /).getByText(`${format.number(stock)} কেজি`, { exact: true }),
   ).toBeVisible();
   await app.tab(t('common.tabCashbook'));
   await expect(app.testId('cash-in')).toHaveText(format.money(cashIn * 100));
@@ -109,7 +109,8 @@ test('paid follows the total until it is typed, and each rule shows beside its f
   await expect(warning).toHaveCount(2);
   await expect(paid).toHaveValue(format.typedAmount(504_50));
 
-  await paid.fill('500');
+  await paid.click();
+  await paid.pressSequentially('500');
   await expect(app.text(t('invoices.customerNeeded'))).toBeVisible();
   await expect(app.testId('preview-due')).toHaveText(format.money(4_50));
 
@@ -122,13 +123,13 @@ test('paid follows the total until it is typed, and each rule shows beside its f
 
   await app.fill(t('invoices.discount'), '');
   await app.choose(t('invoices.paidInFull'));
-  await app.row('চাল').click();
+  await app.row(/^চাল /).click();
   await app.fill(t('stock.quantity'), '11');
   await app.tap(t('invoices.keepLine'));
   await app.tap(t('common.save'));
   await expect(app.testId('invoice-paid')).toHaveText(format.money(550_00));
   await app.back();
-  await expect(app.row('চাল')).toContainText(t('stock.negative'));
+  await expect(app.row(/^চাল /)).toContainText(t('stock.negative'));
 });
 
 test('a half-filled invoice outlives leaving, a kill and a full disk, and is saved once', async ({
@@ -161,7 +162,8 @@ test('a half-filled invoice outlives leaving, a kill and a full disk, and is sav
   await addLine(app, 'চাল', '1');
   await app.back();
   await app.tap(t('invoices.newSale'));
-  await app.tap(t('invoices.startOver'));
+  await app.tap(t('common.discard'));
+  await app.text(t('invoices.startOverTitle')).waitFor();
   await app.tap(t('common.discard'));
   await expectTotal(0);
   await app.back();

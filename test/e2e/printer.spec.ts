@@ -61,6 +61,7 @@ test('a printer is paired, tested, used and forgotten, and each fault is named @
   await app.look('printer-scan');
   await app.row('POS-80').click();
   await app.choose(t('printer.millimetres', { width: 80 }));
+  await expect(app.choice(t('printer.millimetres', { width: 80 }))).toBeChecked();
   await app.look('printer');
   await app.tap(t('printer.testPrint'));
   expect(await takePrintout(app, 'paper-test')).toMatchObject({ printer: 'POS-80', width: 512 });

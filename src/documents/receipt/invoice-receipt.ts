@@ -12,13 +12,13 @@ export function invoiceReceipt({ t, format }: Wording, invoice: FullInvoice): Re
   const items = invoice.lines.flatMap((line): Receipt => {
     const amount = format.money(linePaisa(line.qty, line.unitPricePaisa));
     return [
-      { kind: 'left', text: line.name },
+      { kind: 'left', text: line.name, bold: true },
       { kind: 'pair', left: rateText(format, line), right: amount },
     ];
   });
-  const totals = totalLines(t, invoice).map(({ label, paisa, isTotal }): ReceiptLine => ({
+  const totals = totalLines(t, invoice).map(({ key, label, paisa, isTotal }): ReceiptLine => ({
     kind: 'pair',
-    left: label,
+    left: key === 'due' && kind === 'sale' ? t('documents.yourInvoiceDue') : label,
     right: format.money(paisa),
     bold: isTotal,
   }));

@@ -15,7 +15,7 @@ import { useDraftKeeper } from '@/hooks/use-draft';
 import { useSubmit } from '@/hooks/use-submit';
 import { useDevices, useSession, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
-import { ask, showToast } from '@/stores/feedback';
+import { ask, dismissToast, showToast } from '@/stores/feedback';
 
 import { AmountField } from '../calculator/AmountField';
 import { contactNeeded, emptyInvoice, invoiceForm, type TypedInvoice } from './invoice-form';
@@ -41,6 +41,9 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
   const keeper = useDraftKeeper(draftKey, form);
   const [isRestored, setIsRestored] = useState(() => !isEqual(draft, emptyInvoice));
   const [isChoosingParty, setIsChoosingParty] = useState(false);
+
+  // The last invoice's "saved" must not seem to speak of this one.
+  useEffect(() => dismissToast(), []);
 
   // The rules span fields, so a change in one can put an error beside another, or take it away.
   useEffect(
@@ -92,11 +95,18 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
     <Screen title={title} footer={footer}>
       {isRestored && (
         <Banner
+          isCompact
           icon="history"
           message={t('invoices.draftRestored')}
-          action={{ label: t('invoices.startOver'), onPress: startOver }}
+          action={{ label: t('common.discard'), onPress: startOver }}
         />
       )}
+      <PartyField
+        control={control}
+        kind={kind}
+        isChoosing={isChoosingParty}
+        onChoosingChange={setIsChoosingParty}
+      />
       <LinesField control={control} kind={kind} />
       <AmountField
         control={control}
@@ -105,12 +115,6 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
         placeholder={t('common.optional')}
       />
       <PaidField control={control} />
-      <PartyField
-        control={control}
-        kind={kind}
-        isChoosing={isChoosingParty}
-        onChoosingChange={setIsChoosingParty}
-      />
     </Screen>
   );
 }

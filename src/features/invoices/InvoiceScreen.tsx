@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { deleteInvoice } from '@/data/invoices/delete';
@@ -84,6 +85,24 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
   });
 
   const isActive = invoice.status === 'active';
+  const actions = (
+    <>
+      <IconButton
+        icon="printer-outline"
+        label={t('invoices.standardPrint')}
+        disabled={pdf.isPrinting}
+        onPress={pdf.print}
+      />
+      {isActive && (
+        <IconButton
+          icon="trash-can-outline"
+          variant="plainRed"
+          label={t('invoices.delete')}
+          onPress={remove}
+        />
+      )}
+    </>
+  );
   const buttons = (
     <>
       <Button
@@ -106,28 +125,17 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
     </>
   );
   return (
-    <Screen title={invoice.number} subtitle={invoiceTitle(t, invoice.kind)} footer={buttons}>
+    <Screen
+      title={invoice.number}
+      subtitle={invoiceTitle(t, invoice.kind)}
+      actions={actions}
+      footer={buttons}
+      toastTakesRoom
+    >
       {!isActive && (
         <Banner tone="red" icon="trash-can-outline" message={t('invoices.deletedNotice')} />
       )}
       <InvoiceCard invoice={invoice} />
-      <View>
-        <Button
-          variant="plain"
-          icon="printer-outline"
-          label={t('invoices.standardPrint')}
-          isBusy={pdf.isPrinting}
-          onPress={pdf.print}
-        />
-        {isActive && (
-          <Button
-            variant="plainRed"
-            icon="trash-can-outline"
-            label={t('invoices.delete')}
-            onPress={remove}
-          />
-        )}
-      </View>
       <PrintSheet job={job} onSharePdf={pdf.share} />
     </Screen>
   );

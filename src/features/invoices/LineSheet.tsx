@@ -108,18 +108,14 @@ export function LineSheet({
         hint={product && t('stock.stockNow', { quantity: stockText(format, product) })}
         inputMode="decimal"
         autoFocus={!isFreeText}
-        selectTextOnFocus
+        // Without autoFocus, Android may select the text in the middle of typing.
+        selectTextOnFocus={!isFreeText}
         onSubmitEditing={() => submit()}
       />
       {product && kind === 'sale' && (
         <StockWarning product={product} lines={[...otherLines, { ...line, qty }]} />
       )}
-      <AmountField
-        control={control}
-        name="unitPricePaisa"
-        label={t('invoices.unitPrice')}
-        selectTextOnFocus
-      />
+      <AmountField control={control} name="unitPricePaisa" label={t('invoices.unitPrice')} />
       {isFreeText && kind === 'sale' && (
         <AmountField
           control={control}

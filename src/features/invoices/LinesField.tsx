@@ -1,4 +1,3 @@
-import { invoiceTotals } from '@bakinama/core/invoice';
 import { MAX_INVOICE_LINES } from '@bakinama/core/limits';
 import type { InvoiceLine } from '@bakinama/core/records';
 import { useState } from 'react';
@@ -7,25 +6,13 @@ import { View } from 'react-native';
 
 import { FieldError } from '@/components/forms/FieldError';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FigureLine } from '@/components/ui/FigureLine';
 import { Text } from '@/components/ui/Text';
-import type { Product } from '@/data/schema/trade';
 import { useWording } from '@/providers/WordingProvider';
 
-import { useProducts } from '../stock/queries';
 import type { InvoiceFieldProps } from './invoice-form';
 import { ItemChooser } from './ItemChooser';
-import { LineRow } from './LineRow';
+import { LinesCard, type PlacedLine } from './LinesCard';
 import { LineSheet } from './LineSheet';
-import { StockWarning } from './StockWarning';
-
-/** The line that is open in its sheet. A new one's index is one past the last. */
-interface OpenLine {
-  index: number;
-  line: InvoiceLine;
-  product?: Product;
-}
 
 export function LinesField({ control, kind }: InvoiceFieldProps) {
   const { t } = useWording();
@@ -33,20 +20,10 @@ export function LinesField({ control, kind }: InvoiceFieldProps) {
     field: { value: lines, onChange },
     fieldState: { error },
   } = useController({ control, name: 'lines' });
-  const products = useProducts(lines.flatMap(({ productId }) => productId ?? [])).data;
-  const [open, setOpen] = useState<OpenLine | 'chooser' | null>(null);
+  const [open, setOpen] = useState<PlacedLine | 'chooser' | null>(null);
   const close = () => setOpen(null);
 
-  function renderLine(line: InvoiceLine, index: number) {
-    const product = products?.find(({ id }) => id === line.productId);
-    return (
-      <LineRow key={index} line={line} onPress={() => setOpen({ index, line, product })}>
-        {product && kind === 'sale' && <StockWarning product={product} lines={lines} />}
-      </LineRow>
-    );
-  }
-
-  function renderSheet({ index, ...opened }: OpenLine) {
+  function renderSheet({ index, ...opened }: PlacedLine) {
     const withInstead = (...kept: InvoiceLine[]) => [
       ...lines.slice(0, index),
       ...kept,
@@ -70,17 +47,7 @@ export function LinesField({ control, kind }: InvoiceFieldProps) {
 
   return (
     <View className="gap-2">
-      {lines.length > 0 && (
-        <Card holdsRows>
-          {lines.map(renderLine)}
-          <View className="py-2">
-            <FigureLine
-              label={t('invoices.subtotal')}
-              paisa={invoiceTotals({ lines, discountPaisa: 0 }).subtotalPaisa}
-            />
-          </View>
-        </Card>
-      )}
+      {lines.length > 0 && <LinesCard kind={kind} lines={lines} onOpen={setOpen} />}
       {lines.length < MAX_INVOICE_LINES ? (
         <Button
           variant="secondary"

@@ -23,7 +23,9 @@ export function NewInvoiceScreen() {
       title={title}
       query={{ data: data === null ? emptyInvoice : data, error, refetch }}
     >
-      {(draft) => <InvoiceForm title={title} kind={kind} draftKey={draftKey} draft={draft} />}
+      {(draft) => (
+        <InvoiceForm key={draftKey} title={title} kind={kind} draftKey={draftKey} draft={draft} />
+      )}
     </RecordScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -12,6 +13,8 @@ export function PaidField({ control }: Pick<InvoiceFieldProps, 'control'>) {
   const { t, format } = useWording();
   const { value, onChange } = useController({ control, name: 'paidPaisa' }).field;
   const { totalPaisa } = useWatch({ control, compute: previewTotals });
+  const total = format.typedAmount(totalPaisa);
+  const [isFocused, setIsFocused] = useState(false);
   const shortcuts = { paidInFull: null, allOnCredit: format.typedAmount(0) };
   const names = ['paidInFull', 'allOnCredit'] as const;
   return (
@@ -20,8 +23,10 @@ export function PaidField({ control }: Pick<InvoiceFieldProps, 'control'>) {
         control={control}
         name="paidPaisa"
         label={t('invoices.paid')}
-        value={value ?? format.typedAmount(totalPaisa)}
-        selectTextOnFocus
+        // The total steps back to a placeholder, so that typing replaces it.
+        value={value ?? (isFocused ? '' : total)}
+        placeholder={value === null ? total : shortcuts.allOnCredit}
+        onFocusChange={setIsFocused}
       />
       <Choices
         label={t('invoices.payment')}

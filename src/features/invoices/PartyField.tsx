@@ -24,7 +24,7 @@ export function PartyField({ control, kind, isChoosing, onChoosingChange }: Part
   } = useController({ control, name: 'contactId' });
   const contact = useContact(contactId ?? '').data;
   return (
-    <View className="flex-row items-end gap-1">
+    <View className="flex-row gap-1">
       <View className="flex-1">
         <PickerField
           label={partyLabel(t, kind)}
@@ -35,11 +35,13 @@ export function PartyField({ control, kind, isChoosing, onChoosingChange }: Part
         />
       </View>
       {contactId !== null && (
-        <IconButton
-          icon="close"
-          label={t('invoices.clearContact')}
-          onPress={() => onChange(null)}
-        />
+        <View className="justify-center pt-6">
+          <IconButton
+            icon="close"
+            label={t('invoices.clearContact')}
+            onPress={() => onChange(null)}
+          />
+        </View>
       )}
       {isChoosing && (
         <ContactChooser

@@ -36,6 +36,7 @@ export function usePrintJob(compose: (paperWidth: PaperWidth) => Receipt) {
     setStatus(0);
     try {
       const bytes = await encodeReceipt(compose(paperWidth), paperWidth, await pdfs.fonts());
+      if (signal.aborted) return null;
       await receiptPrinter.send(id, bytes, { signal, onProgress });
       showToast({ kind: 'success', message: t('printer.printed') });
       return null;

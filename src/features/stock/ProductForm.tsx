@@ -106,9 +106,13 @@ export function ProductForm({ product, name }: ProductFormProps) {
         label={t('stock.unit')}
         suggestions={UNITS.map((unit) => t(`stock.${unit}`))}
         autoCapitalize="none"
-        selectTextOnFocus
       />
-      <AmountField control={control} name="buyPricePaisa" label={t('stock.buyPrice')} />
+      <AmountField
+        control={control}
+        name="buyPricePaisa"
+        label={t('stock.buyPrice')}
+        placeholder={t('stock.buyPriceHint')}
+      />
       <AmountField control={control} name="sellPricePaisa" label={t('stock.sellPrice')} />
       {!product && (
         <TextField {...quantityField} name="openingQty" label={t('stock.openingStock')} />
