@@ -17,7 +17,7 @@ export interface Action {
   tx: Tx;
   /** When the user did it, by the phone's own clock. */
   createdAt: number;
-  /** Returns the row's id, which is made here unless it is given. A row that exists is left. */
+  /** Returns the new row's id, which is made here unless it is given. */
   create<T extends TableName>(
     table: T,
     fields: Omit<NewRecord<T>, 'id'> & { id?: string },
@@ -70,8 +70,10 @@ export async function actIn<R>(store: Store, tx: Tx, job: (action: Action) => Pr
     tx,
     createdAt,
     async create(table, fields) {
-      const payload = recordSchemas[table].parse({ ...fields, id: fields.id ?? store.newId() });
-      if (fields.id && (await loadRows(tx, table, [payload.id])).size > 0) return payload.id;
+      const { id = store.newId() } = fields;
+      // Two phones can create a derived id, and then the merge needs the empty fields too.
+      const given = fields.id ? wholeRow(table, { ...fields, id, updatedAt: now }) : fields;
+      const payload = recordSchemas[table].parse({ ...given, id });
       const row = wholeRow(table, { ...payload, updatedAt: now });
       await commit({ table, op: 'upsert', payload, updatedAt: now }, row);
       return payload.id;
