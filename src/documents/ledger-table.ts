@@ -8,7 +8,7 @@ import type { Voice } from './voices';
 
 interface LedgerLayout {
   voice: Voice;
-  /** Null when the table starts at the very first entry. */
+  /** Null leaves out the line that brings the balance forward. */
   openingPaisa: number | null;
   caption?: Block[];
 }

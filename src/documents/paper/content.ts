@@ -1,4 +1,5 @@
 import { tidy } from '@bakinama/core/text';
+import { compact } from 'es-toolkit/array';
 
 import { wrap } from '../receipt/wrap';
 import { html, type Html } from './html';
@@ -16,32 +17,15 @@ export type Content = (width: number) => Block[];
 export const textStyles = {
   title: { size: 22, height: 36, isBold: true },
   heading: { size: 16, height: 26, isBold: true },
-  strong: { size: 13, height: 21, isBold: true },
-  body: { size: 13, height: 21, isBold: false },
-  small: { size: 12, height: 21, isBold: false },
+  strong: { size: 13, height: 20, isBold: true },
+  body: { size: 13, height: 20, isBold: false },
+  small: { size: 12, height: 20, isBold: false },
 };
 
 export const tones = ['ink', 'muted', 'brand', 'green', 'red'] as const;
 
-export type TextStyle = keyof typeof textStyles;
+type TextStyle = keyof typeof textStyles;
 export type Tone = (typeof tones)[number];
-
-/** Text that is broken into lines here, so that no phone's browser can break it differently. */
-export function text(value: string, style: TextStyle = 'body', tone: Tone = 'ink'): Content {
-  const type = textStyles[style];
-  return (width) =>
-    wrap(tidy(value), (line) => textWidth(line, type) <= width)
-      .filter((line) => line !== '')
-      .map((line) => ({
-        height: type.height,
-        html: html`<p class="${style} ${tone}">${line}</p>`,
-      }));
-}
-
-/** Quiet text under a name, such as a note or an address. It takes no room when there is none. */
-export function remark(value: string | null | undefined): Content {
-  return text(value ?? '', 'small', 'muted');
-}
 
 /** An amount or a date. It stays whole on one line, in smaller type if it must. */
 export function figure(value: string, style: TextStyle = 'body', tone: Tone = 'ink'): Content {
@@ -51,6 +35,21 @@ export function figure(value: string, style: TextStyle = 'body', tone: Tone = 'i
     const line = html`<p class="${style} ${tone}" style="font-size:${size}px">${value}</p>`;
     return [{ height: type.height, html: line }];
   };
+}
+
+/** Text that is broken into lines here, so that no phone's browser can break it differently. */
+export function text(value: string, style: TextStyle = 'body', tone: Tone = 'ink'): Content {
+  return (width) => {
+    const fits = (line: string) => textWidth(line, textStyles[style]) <= width;
+    return compact(tidy(value).split(/\s*\n\s*/))
+      .flatMap((paragraph) => (fits(paragraph) ? paragraph : wrap(paragraph, fits)))
+      .flatMap((line) => figure(line, style, tone)(width));
+  };
+}
+
+/** Quiet text under a name, such as a note or an address. It takes no room when there is none. */
+export function remark(value: string | null | undefined): Content {
+  return text(value ?? '', 'small', 'muted');
 }
 
 /** A bar of a chart. `fraction` runs from 0 to 1. */

@@ -67,7 +67,7 @@ export function card(left: Cell, right: Cell): Block[] {
 }
 
 export function sectionTitle(title: string, ...details: Content[]): Block[] {
-  return [gap(10), row([{}], [[text(dotted(title), 'heading'), ...details]])];
+  return [gap(14), row([{}], [[text(dotted(title), 'heading'), ...details]])];
 }
 
 /** Amounts at the right of the page, under a table. */

@@ -18,7 +18,7 @@ export type Cell = Content | Content[];
 /** Each kind of row, with the room above and below its text and at its sides. */
 const looks = {
   plain: { above: 3, beside: 10 },
-  ruled: { above: 5, beside: 10 },
+  ruled: { above: 4, beside: 10 },
   head: { above: 5, beside: 10 },
   total: { above: 5, beside: 10 },
   card: { above: 14, beside: 18 },
@@ -53,7 +53,8 @@ function strip(cells: LaidCell[], look: Look): Block {
     const style = `width:${width}px${isRight ? ';text-align:right' : ''}`;
     return html`<div style="${style}">${lines.map((line) => line.html)}</div>`;
   });
-  const style = `height:${height}px;padding:${above}px ${beside}px 0`;
+  // The font sits high in its line.
+  const style = `height:${height}px;padding:${above + 1}px ${beside}px 0`;
   return { height, html: html`<div class="row ${look}" style="${style}">${content}</div>` };
 }
 

@@ -43,7 +43,7 @@ const rules = `
   .head { background: ${colors.sand}; border-radius: 6px 6px 0 0; }
   .card { border: 1px solid ${colors.line}; border-radius: 12px; }
   .letterhead { border-bottom: 2px solid ${colors.brand}; }
-  .bar { height: 11px; margin-top: 5px; border-radius: 6px; background: ${colors.sand}; }
+  .bar { height: 10px; margin-top: 4px; border-radius: 6px; background: ${colors.sand}; }
   .bar i { display: block; height: 100%; border-radius: inherit; background: currentColor; }
   ${typeRules.join('\n')}
   ${tones.map((tone) => `.${tone} { color: ${colors[tone]}; }`).join('\n')}

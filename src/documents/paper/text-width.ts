@@ -13,7 +13,6 @@ const WIDTHS: [number, RegExp][] = [
   [0.75, /[&DGHUঈখশউএওঙডতপভল\u09dc]/],
   [0.85, /[%NOQwঊঝঋকফ]/],
   [1, /[@MWmঅঐঔজঞ]/],
-  [12, /﷽/],
 ];
 
 /** Room for an emoji, or for a letter that the phone draws in a font of its own. */

@@ -28,7 +28,7 @@ type ReadBatch<Row> = (db: Db, last: Row | null) => PromiseLike<Row[]>;
 interface Account<Row> {
   readOpening(db: Db): Promise<number>;
   readBatch: ReadBatch<Row>;
-  /** `opening` is null when the period is all time. */
+  /** `opening` is null when nothing is brought forward. */
   startTable(opening: number | null): { add(row: Row): void; close(label: string): void };
 }
 
@@ -52,7 +52,7 @@ export function createBinder({ wording, period, issuer, read, onRows, onVolume }
 
   /** Leaves out an account with no balance and nothing in the period. */
   async function writeAccount<Row>({ readOpening, readBatch, startTable }: Account<Row>) {
-    const opening = period.kind === 'all' ? null : await read(readOpening);
+    const opening = (await read(readOpening)) || null;
     let table = opening ? startTable(opening) : undefined;
     await eachRow(readBatch, (row) => (table ??= startTable(opening)).add(row));
     table?.close(wording.t('documents.closingBalance'));
