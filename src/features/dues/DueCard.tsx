@@ -23,7 +23,7 @@ function QuietDay({ elsewhere }: QuietDayProps) {
   const { t } = useWording();
   const areOff = useAreRemindersOff();
   const hasDates = useHasDatedDues();
-  const quiet = t(areOff && hasDates ? 'dues.remindersOff' : 'dues.nobody');
+  const quiet = t(areOff && hasDates ? 'reminders.off' : 'dues.nobody');
   return (
     <Text size="small" tone="muted">
       {elsewhere > 0 ? t('dues.elsewhere', { count: elsewhere }) : quiet}

@@ -141,7 +141,7 @@ export function TemplateScreen() {
           {placeholders.map((name) => (
             <Chip
               key={name}
-              icon="plus"
+
               label={t(`messages.${name}`)}
               onPress={() => insert(name)}
             />

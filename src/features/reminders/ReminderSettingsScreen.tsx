@@ -64,7 +64,7 @@ export function ReminderSettingsScreen() {
 
   const [sendTest] = useTask(async () => {
     if ((await askPermission()) !== 'granted') {
-      return showToast({ kind: 'failure', message: t('reminders.off') });
+      return showToast({ kind: 'failure', message: t('reminders.blocked') });
     }
     const content = { title: t('common.appName'), body: t('reminders.testBody') };
     await notifications.showNow(content, t('reminders.channel'));

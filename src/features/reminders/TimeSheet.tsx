@@ -40,7 +40,7 @@ export function TimeSheet({ value, onSave, onClose }: TimeSheetProps) {
         nextLabel={t('reminders.later')}
         onStep={(steps) => setTime(shiftTime(time, steps * STEP_MINUTES))}
       >
-        <Text strong size="hero" aria-live="polite" className="text-center">
+        <Text strong size="title" aria-live="polite" className="text-center">
           {timeName(time)}
         </Text>
       </Stepper>

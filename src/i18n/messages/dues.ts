@@ -11,7 +11,6 @@ export const dues = {
   toPay: { bn: 'আজ দেবো', en: 'To pay today' },
   toGetSection: { bn: 'যাদের কাছে পাবো', en: 'They owe me' },
   toPaySection: { bn: 'যাদের দেবো', en: 'I owe them' },
-  remindersOff: { bn: 'রিমাইন্ডার বন্ধ', en: 'Reminders are off' },
   onlyToGet: { bn: 'পাবো', en: 'To get' },
   onlyToPay: { bn: 'দেবো', en: 'To pay' },
   show: { bn: 'কাদের দেখাবে', en: 'Show' },
@@ -24,7 +23,7 @@ export const dues = {
   },
   overdue_one: { bn: '{{count, number}} দিন পার হয়েছে', en: '{{count, number}} day overdue' },
   overdue_other: { bn: '{{count, number}} দিন পার হয়েছে', en: '{{count, number}} days overdue' },
-  reminded: { bn: 'আজ মেসেজ খোলা হয়েছে', en: 'Reminder opened today' },
+  reminded: { bn: 'আজ মেসেজ খোলা হয়েছে', en: 'Reminder opened' },
   noNumber: { bn: 'নম্বর নেই', en: 'No number' },
   call: { bn: 'ফোন করুন', en: 'Call' },
   setDate: { bn: 'তারিখ ঠিক করুন', en: 'Set date' },
@@ -33,5 +32,5 @@ export const dues = {
   clearDate: { bn: 'তারিখ মুছুন', en: 'Clear date' },
   dateSet: { bn: 'তারিখ ঠিক হয়েছে', en: 'Date set' },
   dateCleared: { bn: 'তারিখ মোছা হয়েছে', en: 'Date cleared' },
-  offerNextDate: { bn: 'বাকিটা কবে? পরের তারিখ দিন', en: 'Set a date for the rest' },
+  offerNextDate: { bn: 'বাকি টাকার তারিখ দিন', en: 'Set a date for the rest' },
 } as const satisfies Catalog;

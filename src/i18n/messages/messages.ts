@@ -58,7 +58,7 @@ export const messages = {
     bn: 'বাংলা অক্ষর বা ৳ থাকলে এক SMS-এ কম লেখা ধরে।',
     en: 'An SMS holds less text when it has Bengali letters or ৳.',
   },
-  reset: { bn: 'শুরুর লেখা ফেরান', en: 'Reset' },
+  reset: { bn: 'রিসেট করুন', en: 'Reset' },
   templateBlank: { bn: 'মেসেজে কিছু লিখুন', en: 'Write a message' },
   templateTooLong: {
     bn: 'মেসেজ {{limit, number}} অক্ষরের মধ্যে রাখুন',

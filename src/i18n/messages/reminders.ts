@@ -6,7 +6,11 @@ export const reminders = {
   digestTitle: { bn: 'আজ টাকার তারিখ', en: 'Money due today' },
   others: { bn: 'আরও {{count, number}} জন', en: '{{count, number}} more' },
   allow: { bn: 'চালু করুন', en: 'Allow' },
-  off: { bn: 'নোটিফিকেশন বন্ধ, রিমাইন্ডার আসবে না', en: 'No reminders while notifications are off' },
+  off: { bn: 'রিমাইন্ডার বন্ধ', en: 'Reminders are off' },
+  blocked: {
+    bn: 'ফোনের সেটিংসে আগে নোটিফিকেশন চালু করুন',
+    en: "First allow notifications in the phone's settings",
+  },
   time: { bn: 'রিমাইন্ডারের সময়', en: 'Reminder time' },
   around: { bn: '{{time}} নাগাদ', en: 'Around {{time}}' },
   explanation: {
