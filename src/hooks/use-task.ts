@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { failureKey } from '@/i18n/failure';
 import { useWording } from '@/providers/WordingProvider';
-import { showToast } from '@/stores/feedback';
+import { dismissToast, showToast, useFeedback } from '@/stores/feedback';
 
 /**
  * Wraps what a tap starts. A second tap is ignored while it runs, and a failure is shown to the
@@ -17,6 +17,8 @@ export function useTask<Args extends unknown[]>(task: (...args: Args) => unknown
     if (lock.current) return;
     lock.current = true;
     setIsRunning(true);
+    // A retry that works must not end under the last try's failure.
+    if (useFeedback.getState().toast?.kind === 'failure') dismissToast();
     try {
       await task(...args);
     } catch (error) {
