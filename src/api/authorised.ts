@@ -5,7 +5,7 @@ import { ApiError, refusalOf } from './errors';
 import type { Http } from './http';
 import { createPublicApi } from './public-api';
 
-export interface TokenKeeper {
+interface TokenKeeper {
   /** Null once the sign-in has expired. */
   current(): Tokens | null;
   /** Stores new tokens; they become current only when that has worked. */

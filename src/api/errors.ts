@@ -1,6 +1,6 @@
 import type { RefusalReply } from '@bakinama/core/protocol';
 
-export type ApiFailure =
+type ApiFailure =
   /** No reply came, or one that is not the API's, such as a Wi-Fi login page. */
   | 'offline'
   | 'timedOut'
@@ -43,7 +43,7 @@ export function troubleOf(error: unknown): Trouble {
   return error.failure === 'needsSignIn' ? 'needsSignIn' : 'serverTrouble';
 }
 
-export type SignInProblem =
+type SignInProblem =
   | { kind: 'offline' | 'wrongCode' | 'notMobile' | 'gatewayFailed' }
   | { kind: 'serverTrouble' | 'phoneTrouble' }
   | { kind: 'tooManyTries'; retryAfterSeconds: number };

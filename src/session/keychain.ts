@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/device/devices';
 const KEY = 'tokens';
 
 /** Tokens are stored with their holder, so those of an earlier install or account are never used. */
-export interface Holder {
+interface Holder {
   deviceId: string;
   accountId: string;
 }

@@ -71,7 +71,8 @@ export async function openSession(parts: SessionParts): Promise<OpenSession> {
       await stop();
       // Queued together, so that no save can slip in between.
       const [status] = await Promise.all([store.read(readStatus), store.close()]);
-      return { hasUnsentWork: hasUnsentWork(status) };
+      const { activity } = sync.status.getState();
+      return { hasUnsentWork: hasUnsentWork({ ...status, activity }) };
     },
     revoke(other) {
       const keeper = { current: () => tokens, renew: remember, expire: asyncNoop };

@@ -39,6 +39,7 @@ export function createSessions(devices: SessionDevices, clock: Clock = systemClo
     current = await openSession({ devices, clock, deviceId, account, onRefused });
     state.setState({ session: current.session, isExpired: !current.hasTokens() });
     current.session.sync.nudge();
+    return current.session;
   }
 
   async function close() {
@@ -106,14 +107,19 @@ export function createSessions(devices: SessionDevices, clock: Clock = systemClo
     }
     await writeTokens(devices.secrets, { deviceId, accountId: account.id }, tokens);
     await record({ account });
+    const { sync } = await open(account);
+    // Data that was kept may hold rows which the server has lost since.
+    if (!sync.status.getState().restore) void sync.syncNow();
   }
 
   async function signOut() {
     const leaving = current;
     if (!leaving) return;
+    const { account } = leaving.session;
     const closed = await close();
-    await leave(closed?.hasUnsentWork ? undefined : dataNameOf(leaving.session.account));
-    leaving.revoke(http);
+    await leave(closed?.hasUnsentWork ? undefined : dataNameOf(account));
+    if (leaving.hasTokens()) leaving.revoke(http);
+    else if (await api.wasDeleted(account.id).catch(noop)) await leave(dataNameOf(account));
   }
 
   async function deleteAccount() {

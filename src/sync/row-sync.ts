@@ -11,7 +11,7 @@ import { isRepairDue, lastVerification, restoredAt, restoreProgress } from './st
 
 const VERIFY_EVERY_MS = 24 * 60 * 60 * 1000;
 
-export interface RowSync {
+interface RowSync {
   /** One whole run. Never start two at once. */
   run(): Promise<void>;
   /** Makes the next run with an empty queue verify the backup, without waiting for the day. */

@@ -14,8 +14,11 @@ const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
 /** Whether removing the account's data from this phone could lose any of it. */
 export function hasUnsentWork(status: SyncStatus): boolean {
-  const { pending, unsentPhotos, isRepairing, verification } = status;
-  return pending > 0 || unsentPhotos > 0 || isRepairing || verification?.outcome === 'differs';
+  const { activity, pending, unsentPhotos, isRepairing, verification } = status;
+  // A server that was restored from a dump shows first as a refused sign-in.
+  const mayLackRows =
+    isRepairing || verification?.outcome === 'differs' || activity === 'needsSignIn';
+  return pending > 0 || unsentPhotos > 0 || mayLackRows;
 }
 
 /** Whether the clock reads earlier than at the last sync, as after the battery was taken out. */

@@ -168,3 +168,14 @@ test('a second phone does not bring a deleted account back', async () => {
 
   expect([await other.sql('SELECT * FROM Shop'), await onServer('Shop')]).toEqual([[], []]);
 });
+
+test('signing out of an account that another phone deleted leaves nothing', async () => {
+  const { phone, number, traces } = await accountWithPhoto();
+  const other = await signedInPhone(number);
+  await other.finish(other.sessions.deleteAccount());
+  await phone.sync();
+
+  await phone.signOut();
+
+  expect(await traces()).toEqual([]);
+});

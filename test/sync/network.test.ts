@@ -112,6 +112,19 @@ test('the time-out covers a body that stalls after its headers', async () => {
   expect(phone.status.activity).toBe('offline');
 });
 
+test('storage that takes no writes fails the run, and loses and doubles nothing', async () => {
+  const { phone, credit, onServer } = await openAccount();
+  await credit(phone, 1);
+  await phone.sql('PRAGMA query_only = ON');
+  await phone.sync();
+  expect(phone.status).toMatchObject({ activity: 'phoneTrouble', pending: 1 });
+
+  await phone.sql('PRAGMA query_only = OFF');
+  await time.pass(5000);
+
+  expect([phone.status.pending, (await onServer('LedgerEntry')).length]).toEqual([0, 1]);
+});
+
 test('a save during a run goes with the next one, and runs never overlap', async () => {
   const { phone, credit, onServer } = await openAccount();
   let open = 0;

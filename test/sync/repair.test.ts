@@ -149,6 +149,24 @@ test('a check repairs once, reports what remains, and a sign-out keeps that', as
   expect(await balance(phone)).toBe(21);
 });
 
+test('a dump that also ends the sign-in loses nothing, even if the user signs out first', async () => {
+  const { phone, number, credit, onServer } = await openAccount();
+  const restoreDump = await dumpOf(phone);
+  await credit(phone, 100);
+  await phone.sync();
+  await restoreDump();
+  await phone.expire('Session');
+  const other = await signedInPhone(number);
+  await credit(other, 20);
+  await other.sync();
+  await phone.sync();
+
+  await phone.signOut();
+  await phone.signIn(number);
+
+  expect(await onServer('LedgerEntry')).toHaveLength(2);
+});
+
 test('when the dump is older than the account, the new account gets all that the phone holds', async () => {
   const { phone, number, credit, balance } = await openAccount();
   const lostId = phone.session.account.id;

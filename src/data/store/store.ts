@@ -35,7 +35,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-export interface StoreEnvironment {
+interface StoreEnvironment {
   now(): number;
   randomBytes(count: number): Uint8Array;
 }
