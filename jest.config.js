@@ -26,7 +26,12 @@ module.exports = {
       displayName: 'node',
       roots,
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.tsx?$': '@swc/jest' },
+      transform: { '\\.(tsx?|m?js)$': '@swc/jest' },
+      // These dependencies of msw ship only as ES modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!.*(rettime|until-async|@open-draft)/)',
+        '\\.generated\\.js$',
+      ],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
     phone('android'),
