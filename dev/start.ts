@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import { retry } from 'es-toolkit/function';
 
 import { runExpo } from './expo-cli';
+import { ensureSampleAccount, SAMPLE_PHONE } from './sample/account';
 import { devDatabaseUrl, ensureDatabase } from './server/database';
 import { createPdfRoutes } from './server/pdf';
 import { startDevServer } from './server/start';
@@ -38,6 +39,7 @@ async function main() {
     appOrigins: [APP_URL, APP_ADDRESS],
     routes: pdfs.routes,
   });
+  await ensureSampleAccount(server.url);
 
   const expo = runExpo(['start', '--web', '--localhost', '--port', String(APP_PORT)], server.url);
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, () => expo.kill());
@@ -47,6 +49,8 @@ async function main() {
     .then(() => {
       if (stopped.signal.aborted) return;
       console.log(`\nBakinama is at ${APP_URL}`);
+      console.log(`Sample login: ${SAMPLE_PHONE}. Any other mobile number starts a new account.`);
+      console.log('The sign-in code appears in the tray at the top of the page.\n');
     });
 
   const [exitCode] = await once(expo, 'exit');
