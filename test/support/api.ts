@@ -37,7 +37,7 @@ export function apiAt(url, lastCode) {
   /** Returns the sign-in reply, with calls that carry its token. */
   async function signIn(phone = randomPhone(), deviceId) {
     await requestCode(phone);
-    const { status, body: session } = await verify(phone, lastCode(phone), deviceId);
+    const { status, body: session } = await verify(phone, await lastCode(phone), deviceId);
     if (status !== 200) throw new Error(`Sign-in was answered with ${status}`);
     const asOwner = (method, path, options) =>
       call(method, path, { token: session.accessToken, ...options });

@@ -9,7 +9,7 @@ import { addShop } from '../../support/shop';
 import { look } from './look';
 
 /** The app in one browser profile, worked as its user would: by what each control says. */
-function driveApp(page, locale, phone) {
+export function driveApp(page, locale, phone) {
   const { t, format } = createWording(locale);
   const apiUrl = process.env.API_URL;
   // While a sheet or dialog is open, only the topmost one can be used.
