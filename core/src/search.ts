@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import { soundOfSpelling, soundOfTitle, type Sound } from './sounds';
 import { toLatinDigits } from './text';
 
@@ -6,30 +8,37 @@ export function searchKey(text: string): string {
   return toLatinDigits(text.normalize('NFC').toLowerCase())
     .replace(/ত্\u200d/g, 'ৎ')
     .replace(/অা/g, 'আ')
-    .replace(/[^\p{L}\p{M}\p{N}\s]/gu, '')
+    .replace(/[^\p{L}\p{M}\p{N}\s]|\ufe0f/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Endings that are written both joined and apart: Nuruddin and নূর উদ্দিন. */
-const ENDING = /(\S+?) ?(udd?in|ull?ah?|u[zj]+aman|[ুউ](?:দ্দ[িী]ন|ল্লাহ?|জ্জামান))(?= |$)/g;
+/** Names that are written both joined and apart: Nuruddin and নূর উদ্দিন, Al Amin and আলামিন. */
+const COMPOUNDS = [
+  /(\S+?) ?(udd?in|ull?ah?|u[zj]+aman|[ুউ](?:দ্দ[িী]ন|ল্লাহ?|জ্জামান))(?= |$)/g,
+  /((?:^| )(?:nur|noor|shah|al|abu|ন[ুূ]র|শাহ|আল|আবু)) ?(\S{4,}|[^ a-z]{3})/g,
+];
 
 /** The words of a key, with `Md.Rahim`, `মোঃরহিম` and `Al-Amin` taken apart. */
-function spacedKey(text: string): string {
+export function spacedKey(text: string): string {
   return searchKey(text.replace(/[.,:ঃ/(-]/g, '$& '));
 }
 
-function withEndingApart(_whole: string, stem: string, ending: string): string {
-  return `${stem} ${stem}${ending} ${ending.replace(/^ু/, 'উ')}`;
-}
+/** A restore keys every row, and the same few hundred words make up most names. */
+const keyOfWord = memoize((word: string) => {
+  const { skeleton, voiced } = soundOfTitle(word) ?? soundOfSpelling(word);
+  return `${skeleton}:${voiced}`;
+});
 
 /** The sound of each word of a name, as ` skeleton:voiced `. Search it with `searchTerms`. */
 export function soundKey(text: string): string {
-  const sounds = spacedKey(text)
-    .replace(ENDING, withEndingApart)
-    .split(' ')
-    .map((word) => soundOfTitle(word) ?? soundOfSpelling(word));
-  return ` ${sounds.map(({ skeleton, voiced }) => `${skeleton}:${voiced}`).join(' ')} `;
+  const key = spacedKey(text);
+  const compound = COMPOUNDS.find((pattern) => key.search(pattern) !== -1);
+  const words = compound ? key.replace(compound, '$1 $1$2 $2') : key;
+  return ` ${words
+    .split(/ +/)
+    .map((word) => keyOfWord(word))
+    .join(' ')} `;
 }
 
 /** One typed word, as the pieces of text to look for in keys. */

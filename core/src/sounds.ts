@@ -37,6 +37,10 @@ const LATIN_RULES: Rule[] = [
   [/(ksh|x)m|ksh/g, 'k'], // Lakshmi, Laxmi, Minakshi
   [/x/g, 'ks'],
   [/^shah(?=[^aeiou])/, 'sha'], // Shahjahan, Shajahan
+  [/ahud/, 'aud'], // Salahuddin, Salauddin
+  [/u(iy?|y)an$/, 'uia'], // Bhuiyan
+  [/^broth/, 'brad'],
+  [/^gen/, 'jen'],
   [/ph/g, 'f'],
   [/t?c+h+|cc|c(?=[eiy])/g, 's'],
   [/[cq]/g, 'k'],
@@ -61,10 +65,12 @@ const BENGALI_RULES: Rule[] = [
   [/[ংঙ]/g, 'ন্গ'],
   [/([^র])্য/g, '$1'], // য-ফলা is silent, but not in সূর্য
   [/([^মরল])্ব/g, '$1'], // ব-ফলা is silent, but not in আম্বিয়া
+  [/ঁদ/, 'ন্দ'], // Chand spells the চন্দ্রবিন্দু, and Akhi does not
+  [/াহ(?=[ুউ]দ)/, 'া'],
   [/^হৃ/, 'ঋ'],
   [/^শাহ(?=[ক-হ])/, 'শা'],
   [/(.[কগজযতদবভসশ])হ/g, '$1'], // আজহার and সোবহান, because zh and bh read as one letter
-  [/(.)্(?=\1)|ক্(?=খ)|চ্(?=ছ)|ত্(?=থ)|দ্(?=ধ)/g, ''],
+  [/(.)্(?=\1)|ক্(?=খ)|চ্(?=ছ)|ত্(?=থ)|দ্(?=ধ)|র(?=র)/g, ''],
 ];
 
 /** Titles, whose short forms share no skeleton with the long ones. Mahmud is not Mohammad. */
@@ -76,7 +82,8 @@ const TITLES: Rule[] = [
   [/^(dr|doctor|ডাঃ)$/, 'dktr'],
 ];
 
-const OPENING_VOWEL = /^[aeiouywঅ-ঊএ-ঔ]/;
+/** The second part of a compound name may open with a vowel sign. */
+const OPENING_VOWEL = /^[aeiouywঅ-ঊএ-ঔ\u09be-\u09c2\u09c7-\u09cc]/;
 
 function fromVoiced(voiced: string): Sound {
   return { skeleton: voiced.replace(/[iuo]/g, ''), voiced };

@@ -23,8 +23,9 @@ export function tidy(text: string): string {
   return text.replace(UNSTORABLE, '').replace(INVISIBLE, '').trim();
 }
 
-/** A letter with its marks, and whatever a hasanta or a joiner binds to it. */
-const CLUSTER = /[^](?:\u200d?\u09cd\u200d?\p{L}|\u200d[^]|[\p{M}\u200c\u{1f3fb}-\u{1f3ff}])*/gu;
+/** A flag, or a letter with its marks and whatever a hasanta or a joiner binds to it. */
+const CLUSTER =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\u200d?\u09cd\u200d?\p{L}|\u200d[^]|[\p{M}\u200c\u{1f3fb}-\u{1f3ff}])*/gu;
 
 /** Splits text at the only places where it may be cut. Hermes has no `Intl.Segmenter`. */
 export function letterClusters(text: string): string[] {

@@ -21,12 +21,7 @@ export function holds(text: Column | SQL, part: string): SQL {
   return sql`instr(${text}, ${part})`;
 }
 
-function ranked(cases: [when: SQL, rank: SQL | number][]): SQL<number> {
-  const branches = cases.map(([when, rank]) => sql`WHEN ${when} THEN ${rank}`);
-  return sql`CASE ${sql.join(branches, sql` `)} END`;
-}
-
-function joined(parts: SQL[], operator: 'AND' | 'OR' | '+'): SQL<number> {
+function joined(parts: SQL[], operator: 'AND' | '+'): SQL<number> {
   return sql`(${sql.join(parts, sql.raw(` ${operator} `))})`;
 }
 
@@ -34,15 +29,12 @@ export function flatMatch(where: SQL, rank: number): Match {
   return { where, rank: sql`${rank}` };
 }
 
-/** Ranks a row by the first of `matches` that finds it. */
+/** Ranks a row by the first of `matches` that finds it. The last needs no second look. */
 export function anyMatch(matches: Match[]): Match {
-  return {
-    where: joined(
-      matches.map(({ where }) => where),
-      'OR',
-    ),
-    rank: ranked(matches.map(({ where, rank }) => [where, rank])),
-  };
+  return matches.reduceRight((later, { where, rank }) => ({
+    where: sql`(${where} OR ${later.where})`,
+    rank: sql`iif(${where}, ${rank}, ${later.rank})`,
+  }));
 }
 
 /** One word by its spelling (whole, at a word's start, anywhere), then by its sound. */
@@ -52,11 +44,11 @@ export function termMatches(keys: Keys, { spelling, sounds }: SearchTerm): Match
     where: holds(keys.searchKey, spelling),
     rank: sql<number>`(NOT ${holds(words, ` ${spelling} `)}) + (NOT ${holds(words, ` ${spelling}`)})`,
   };
-  const likenesses = sounds.map((sound) => holds(keys.soundKey, sound));
+  const likenesses = sounds.map((sound, step) =>
+    flatMatch(holds(keys.soundKey, sound), SOUND_RANK + step),
+  );
   const loosest = likenesses.at(-1);
-  if (!loosest) return [bySpelling];
-  const rank = ranked(likenesses.map((likeness, step) => [likeness, SOUND_RANK + step]));
-  return [bySpelling, { where: loosest, rank }];
+  return loosest ? [bySpelling, { ...anyMatch(likenesses), where: loosest.where }] : [bySpelling];
 }
 
 /**

@@ -23,6 +23,9 @@ export function readPhone(typed: string): Reading<string> {
   if (mobile?.length === MOBILE_DIGITS) return { value: `+880${mobile}` };
   if (mobile) return { problem: mobile.length < MOBILE_DIGITS ? 'phoneTooShort' : 'phoneTooLong' };
 
+  // Taken as a landline, a foreign number without its plus would reach a stranger.
+  if (!/^(\+|0|880)/.test(text)) return { problem: 'phoneStart' };
+
   const fault = validatePhoneNumberLength(text, 'BD');
   if (fault === 'TOO_SHORT' || fault === 'NOT_A_NUMBER') return { problem: 'phoneTooShort' };
   if (fault === 'TOO_LONG') return { problem: 'phoneTooLong' };

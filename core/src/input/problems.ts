@@ -23,6 +23,7 @@ export type InputProblem =
   | 'phoneLetters'
   | 'phoneTooShort'
   | 'phoneTooLong'
+  | 'phoneStart'
   | 'phoneInvalid'
   | 'phoneNotMobile'
   | 'codeLength'

@@ -1,4 +1,4 @@
-import { letterClusters } from '@bakinama/core/text';
+import { initialOf } from '@bakinama/core/initial';
 import { Image, View } from 'react-native';
 
 import { usePhotoUri } from '@/hooks/use-photo-uri';
@@ -24,7 +24,7 @@ export function Avatar({ name, photoUrl, isLarge }: AvatarProps) {
       className={`items-center justify-center overflow-hidden rounded-full bg-sand ${isLarge ? 'h-20 w-20' : 'h-10 w-10'}`}
     >
       <Text strong size={isLarge ? 'hero' : 'body'} maxFontSizeMultiplier={1}>
-        {letterClusters(name)[0]?.toUpperCase()}
+        {initialOf(name)}
       </Text>
       {photoUrl ? <Portrait url={photoUrl} /> : null}
     </View>

@@ -17,7 +17,7 @@ import { useWording } from '@/providers/WordingProvider';
 interface ContactRowProps extends PropsWithChildren {
   contact: ContactSummary;
   bookKind: BookKind;
-  /** Among namesakes, the row shows the number as well as the address. */
+  /** Among namesakes, the number shows beside the address, in place of the last entry's day. */
   isFound?: boolean;
   isRuled?: boolean;
   /** Left out, a tap opens the contact. */
@@ -59,7 +59,7 @@ export function ContactRow({
             {format.phone(shownPhone)}
           </Text>
         ) : null}
-        {lastEntryDay ? (
+        {lastEntryDay && !(isFound && phone) ? (
           <View className="flex-row items-center gap-0.5">
             <Icon name="history" tone="muted" size={14} />
             <Text size="small" tone="muted">

@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { TextField } from '@/components/forms/TextField';
 import { useWording } from '@/providers/WordingProvider';
@@ -8,19 +8,28 @@ import { RepeatWarning, type RepeatWarningProps } from './RepeatWarning';
 
 interface IdentityFieldsProps extends Omit<RepeatWarningProps, 'field' | 'value'> {
   form: ContactForm;
+  /** Where the keyboard's Next key leads from the address. */
+  nextField?: 'opening';
 }
 
 function Repeats({ form, field, ...warning }: IdentityFieldsProps & { field: 'name' | 'phone' }) {
   const [typed, opened] = useWatch({ control: form.control, name: [field, 'opened'] });
   const value = contactForm.shape[field].safeParse(typed).data;
-  const isAsSaved = warning.exceptId !== undefined && typed === opened[field];
+  const { isSubmitSuccessful } = useFormState({ control: form.control });
+  const isAsSaved = isSubmitSuccessful || (warning.exceptId && typed === opened[field]);
   return value && !isAsSaved ? <RepeatWarning field={field} value={value} {...warning} /> : null;
 }
 
 /** What tells one person from another: name, number and address. */
-export function IdentityFields(props: IdentityFieldsProps) {
+export function IdentityFields({ nextField, ...props }: IdentityFieldsProps) {
   const { t } = useWording();
   const { control, setFocus } = props.form;
+
+  function leadsTo(field: 'phone' | 'address' | 'opening') {
+    const onSubmitEditing = () => setFocus(field);
+    return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing } as const;
+  }
+
   return (
     <>
       <TextField
@@ -29,9 +38,7 @@ export function IdentityFields(props: IdentityFieldsProps) {
         label={t('common.name')}
         autoCapitalize="words"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        {...leadsTo('phone')}
       />
       <Repeats field="name" {...props} />
       <TextField
@@ -41,9 +48,7 @@ export function IdentityFields(props: IdentityFieldsProps) {
         placeholder={t('common.optional')}
         inputMode="tel"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
+        {...leadsTo('address')}
       />
       <Repeats field="phone" {...props} />
       <TextField
@@ -51,6 +56,7 @@ export function IdentityFields(props: IdentityFieldsProps) {
         name="address"
         label={t('common.address')}
         placeholder={t('contacts.addressExample')}
+        {...(nextField && leadsTo(nextField))}
       />
     </>
   );

@@ -55,9 +55,9 @@ function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
   const { form, keeper, allowLeaving } = useContactForm(start);
   const role = useWatch({ control: form.control, name: 'role' });
 
-  const [save] = useSubmit(form, async (values, addsNext: boolean) => {
+  const [save] = useSubmit(form, async (values, stay?: () => void) => {
     const id = await addContact(keeper.store, newContactOf(values, book.id));
-    if (!addsNext) {
+    if (!stay) {
       allowLeaving();
       return router.replace(`/contacts/${id}`);
     }
@@ -68,10 +68,18 @@ function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
       message: t('contacts.added', { name }),
       detail: opening > 0 ? `${t(`terms.${openingSide}`)} ${format.money(opening)}` : undefined,
     });
-    form.reset(startingValues({ ...blankContact, role }, null), { keepFieldsRef: true });
-    form.setFocus('name');
+    stay();
     return 'stay';
   });
+
+  async function saveAndAddNext() {
+    let isSaved = false;
+    await save(() => (isSaved = true));
+    if (!isSaved) return;
+    // Reset during its submit, the form would count as submitted and fault each first keystroke.
+    form.reset(startingValues({ ...blankContact, role }, null), { keepFieldsRef: true });
+    form.setFocus('name');
+  }
 
   return (
     <Screen
@@ -81,14 +89,20 @@ function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
           <Button
             variant="secondary"
             label={t('contacts.saveAndNext')}
-            onPress={() => save(true)}
+            onPress={saveAndAddNext}
             className="shrink grow"
           />
-          <Button label={t('common.save')} onPress={() => save(false)} className="grow" />
+          <Button label={t('common.save')} onPress={() => save()} className="grow" />
         </>
       }
     >
-      <ContactFields form={form} bookId={book.id} bookKind={book.kind} keepDraft={keeper.keepNow}>
+      <ContactFields
+        form={form}
+        bookId={book.id}
+        bookKind={book.kind}
+        nextField="opening"
+        keepDraft={keeper.keepNow}
+      >
         <OpeningFields form={form} book={book} />
       </ContactFields>
     </Screen>

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import { useState } from 'react';
 
 import { MenuSheet } from '@/components/feedback/MenuSheet';
-import { Chip } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/Button';
 import { useTask } from '@/hooks/use-task';
 import { useDevices } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
@@ -52,7 +52,13 @@ export function PhoneBookImport({ form }: PhoneBookImportProps) {
 
   return (
     <>
-      <Chip icon="contacts-outline" label={t('contacts.import')} onPress={pick} />
+      <Button
+        variant="plain"
+        className="-ml-2 max-w-full"
+        icon="contacts-outline"
+        label={t('contacts.import')}
+        onPress={pick}
+      />
       {numbers.length > 0 && (
         <MenuSheet
           title={t('contacts.chooseNumber')}

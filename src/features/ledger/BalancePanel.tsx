@@ -20,7 +20,7 @@ interface BalancePanelProps {
   balances: BookBalances | undefined;
 }
 
-/** What the book will get and what it owes, side by side and never netted. */
+/** What the book will get and what it owes, each on its own tone and never netted. */
 export function BalancePanel({ book, balances }: BalancePanelProps) {
   const { t } = useWording();
   const isHidden = usePreferences(({ hideAmounts }) => hideAmounts);
@@ -28,18 +28,25 @@ export function BalancePanel({ book, balances }: BalancePanelProps) {
   const close = () => setSheet(null);
 
   function figure(side: 'receivable' | 'payable', size: 'title' | 'body') {
-    const look = { size, tone: 'onPanel', className: 'my-auto' } as const;
     return (
-      <View>
+      <>
         <Text size="small" tone="onPanel">
           {ledgerTerms(t, book.kind).label(side)}
         </Text>
         {balances ? (
-          <Money isPrivate testID={side} paisa={balances[`${side}Paisa`]} {...look} />
+          <Money
+            isPrivate
+            testID={side}
+            paisa={balances[`${side}Paisa`]}
+            size={size}
+            tone="onPanel"
+          />
         ) : (
-          <Text {...look}>…</Text>
+          <Text size={size} tone="onPanel">
+            …
+          </Text>
         )}
-      </View>
+      </>
     );
   }
 
@@ -47,33 +54,33 @@ export function BalancePanel({ book, balances }: BalancePanelProps) {
     <>
       <Panel
         strip={
-          <View className="-mx-3 -my-2 flex-row items-center">
-            <View className="flex-1 flex-row flex-wrap">
-              <Button
-                variant="onPanel"
-                icon="poll"
-                label={t('ledger.totals')}
-                onPress={() => setSheet('totals')}
-              />
-              <Button
-                variant="onPanel"
-                icon="file-document-outline"
-                label={t('ledger.pdf')}
-                onPress={() => setSheet('pdf')}
-              />
+          <View className="-my-2 -mr-3 flex-row items-center">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              {figure('payable', 'body')}
             </View>
             <IconButton
               variant="onPanel"
-              icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
-              label={t(isHidden ? 'ledger.showAmounts' : 'ledger.hideAmounts')}
-              onPress={toggleAmounts}
+              icon="poll"
+              label={t('ledger.totals')}
+              onPress={() => setSheet('totals')}
+            />
+            <IconButton
+              variant="onPanel"
+              icon="file-pdf-box"
+              label={t('ledger.pdf')}
+              onPress={() => setSheet('pdf')}
             />
           </View>
         }
       >
-        <View className="flex-row flex-wrap justify-between gap-x-4">
-          {figure('receivable', 'title')}
-          {figure('payable', book.kind === 'personal' ? 'title' : 'body')}
+        {figure('receivable', 'title')}
+        <View className="absolute right-1 top-0">
+          <IconButton
+            variant="onPanel"
+            icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isHidden ? 'ledger.showAmounts' : 'ledger.hideAmounts')}
+            onPress={toggleAmounts}
+          />
         </View>
       </Panel>
       {sheet === 'totals' && (

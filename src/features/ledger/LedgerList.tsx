@@ -106,7 +106,7 @@ export function LedgerList({ book, balances, isBookEmpty, search }: LedgerListPr
       renderItem={renderItem}
       onEndReached={items.at(-1)?.kind === 'entry' ? entries.loadMore : contacts.loadMore}
       ListHeaderComponent={
-        <View className="gap-2">
+        <View className={isBookEmpty ? 'pb-4' : 'gap-2'}>
           {!isOpen && <BalancePanel book={book} balances={balances.data} />}
           {!isOpen && !isBookEmpty && <DueCard />}
           {(isOpen || !isBookEmpty) && (

@@ -5,6 +5,7 @@ import { MenuSheet } from '@/components/feedback/MenuSheet';
 import { SearchBox } from '@/components/forms/SearchBox';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { contactFilters, contactSorts, type ContactListing } from '@/data/contacts/list';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -60,6 +61,11 @@ export function ListControls({ search, view, onChange }: ListControlsProps) {
             value={view.filter}
             onChange={(filter) => onChange({ filter })}
           />
+          {view.filter === 'archived' && (
+            <Text size="small" tone="muted">
+              {t('ledger.archivedAbout')}
+            </Text>
+          )}
         </View>
       )}
       {isSorting && (

@@ -30,8 +30,8 @@ export const contacts = {
   sameName: { bn: 'এই নাম খাতায় আগে থেকেই আছে', en: 'This name is already in the book' },
   samePhone: { bn: 'এই নম্বর খাতায় আগে থেকেই আছে', en: 'This number is already in the book' },
   repeatHint: {
-    bn: 'একই মানুষ হলে নামে চাপ দিন। অন্য কেউ হলে সেভ করুন।',
-    en: 'Tap it if this is the same person. If not, go on and save.',
+    bn: 'একই মানুষ হলে নামে চাপ দিন।',
+    en: 'Tap it if this is the same person.',
   },
   showAll: { bn: 'সবাইকে দেখুন', en: 'Show everyone' },
 

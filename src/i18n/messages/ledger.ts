@@ -3,12 +3,12 @@ import type { Catalog } from '../catalog';
 export const ledger = {
   personalAbout: { bn: 'আত্মীয়-বন্ধুর ধার-দেনা', en: 'Loans with family and friends' },
   switchShop: { bn: 'অন্য দোকানে যান', en: 'Switch shop' },
-  totals: { bn: 'হিসাব', en: 'Totals' },
-  pdf: { bn: 'পিডিএফ', en: 'PDF' },
+  totals: { bn: 'মোট হিসাব', en: 'Totals' },
+  pdf: { bn: 'সবার হিসাবের পিডিএফ', en: 'PDF of all balances' },
   hideAmounts: { bn: 'টাকার অঙ্ক লুকান', en: 'Hide amounts' },
   showAmounts: { bn: 'টাকার অঙ্ক দেখান', en: 'Show amounts' },
 
-  search: { bn: 'নাম, নম্বর বা লেনদেন', en: 'Name, number or entry' },
+  search: { bn: 'নাম, নম্বর, লেনদেন', en: 'Name, phone, note' },
   closeSearch: { bn: 'খোঁজা বন্ধ করুন', en: 'Close search' },
   entries: { bn: 'লেনদেন', en: 'Entries' },
 
@@ -23,18 +23,22 @@ export const ledger = {
   iOwe: { bn: 'দেবো', en: 'I owe' },
   overdue: { bn: 'তারিখ পার', en: 'Overdue' },
   archived: { bn: 'সরিয়ে রাখা', en: 'Archived' },
+  archivedAbout: {
+    bn: 'সরিয়ে রাখা হিসাবও মোট টাকায় ধরা আছে।',
+    en: 'Archived balances still count in the totals.',
+  },
   people_one: { bn: '{{count, number}} জন', en: '{{count, number}} person' },
   people_other: { bn: '{{count, number}} জন', en: '{{count, number}} people' },
 
   noCustomers: { bn: 'এখনো কোনো কাস্টমার নেই', en: 'No customers yet' },
   startShop: {
-    bn: 'নাম আর আগের বাকি লিখে কাগজের খাতা এখানে তুলে নিন।',
-    en: 'Move your paper book over: a name and what they owe is enough.',
+    bn: 'খাতা দেখে নাম আর আগের বাকি তুলে নিন।',
+    en: 'Start with a name and what they owe you.',
   },
   nobody: { bn: 'এখনো কারও হিসাব নেই', en: 'Nobody here yet' },
   startPersonal: {
-    bn: 'কাকে ধার দিলেন, কার কাছ থেকে নিলেন, লিখে রাখুন।',
-    en: 'Note who you lent to, and who you borrowed from.',
+    bn: 'ধার দিলে বা নিলে এখানে লিখে রাখুন।',
+    en: 'Note what you lend and what you borrow.',
   },
   owesMeNone: { bn: 'তালিকার কারও কাছে পাওনা নেই', en: 'Nobody in the list owes you' },
   iOweNone: { bn: 'তালিকার কারও কাছে দেনা নেই', en: 'You owe nobody in the list' },

@@ -54,6 +54,10 @@ export const problems = {
   phoneLetters: { bn: 'নম্বরে শুধু সংখ্যা থাকবে', en: 'A phone number has digits only' },
   phoneTooShort: { bn: 'নম্বরে সংখ্যা কম আছে', en: 'The number is too short' },
   phoneTooLong: { bn: 'নম্বরে সংখ্যা বেশি আছে', en: 'The number is too long' },
+  phoneStart: {
+    bn: 'নম্বর শূন্য দিয়ে শুরু করুন। বিদেশি হলে আগে + দিন',
+    en: 'Start the number with a zero, or with + if it is foreign',
+  },
   phoneInvalid: {
     bn: 'এই দেশের কোডে এমন নম্বর হয় না',
     en: 'The number does not fit its country code',
