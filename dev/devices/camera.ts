@@ -2,7 +2,7 @@ import { random } from 'es-toolkit/math';
 
 import type { Camera } from '@/device/devices';
 
-import { isOn } from '../tray/store';
+import { isOn, trayStore } from '../tray/store';
 import { createCanvas } from './canvas';
 
 const WIDTH = 768;
@@ -35,11 +35,21 @@ async function drawPortrait(): Promise<Uint8Array> {
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
+/** As Android does when memory is short: the app starts again, and the photo waits for it. */
+function endApp(): Promise<never> {
+  trayStore.setState({ photoPending: true });
+  return new Promise(() => window.location.assign('/'));
+}
+
 export const camera: Camera = {
   async pick(source) {
     if (isOn(source === 'camera' ? 'denyCamera' : 'denyGallery')) return { status: 'denied' };
+    if (isOn('cameraEndsApp')) return endApp();
     return { status: 'picked', value: await drawPortrait() };
   },
-  // Nothing destroys a browser tab while a photo is taken.
-  recover: async () => null,
+  async recover() {
+    const { photoPending } = trayStore.getState();
+    trayStore.setState({ photoPending: false });
+    return photoPending ? drawPortrait() : null;
+  },
 };

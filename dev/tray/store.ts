@@ -10,6 +10,7 @@ export const SWITCH_LABELS = {
   noSmsApp: 'No SMS app',
   printerOff: 'Printer off',
   bluetoothOff: 'Bluetooth off',
+  cameraEndsApp: 'Camera ends app',
   denyCamera: 'Deny camera',
   denyGallery: 'Deny gallery',
   denyContacts: 'Deny contacts',
@@ -42,6 +43,7 @@ interface TrayState {
   scheduled: PlannedNotification[];
   shown: PlannedNotification[];
   tapPending: boolean;
+  photoPending: boolean;
   /** Newest first, as is `serverSms`. */
   received: Received[];
   serverSms: ServerSms[];
@@ -58,6 +60,7 @@ export const trayStore = createStore<TrayState>()(
       scheduled: [],
       shown: [],
       tapPending: false,
+      photoPending: false,
       received: [],
       serverSms: [],
       freshCode: undefined,

@@ -82,7 +82,7 @@ export async function readOrderedPage(
   return pageOf(rows, ({ place }) => JSON.parse(place) as ContactCursor);
 }
 
-const { balancePaisa, nextPayDate } = contacts;
+const { balancePaisa } = contacts;
 
 function conditionOf({ filter, today }: ContactListing): SQL | undefined {
   switch (filter) {

@@ -1,4 +1,4 @@
-import { contactRoles, type BookKind } from '@bakinama/core/records';
+import { contactRoles } from '@bakinama/core/records';
 import { router } from 'expo-router';
 import { useState, type PropsWithChildren } from 'react';
 import { useController } from 'react-hook-form';
@@ -12,16 +12,10 @@ import { useWording } from '@/providers/WordingProvider';
 
 import { PayDateSheet } from '../dues/PayDateSheet';
 import { PhotoButton } from '../photos/PhotoButton';
-import type { ContactForm } from './contact-form';
-import { IdentityFields } from './IdentityFields';
+import { IdentityFields, type IdentityFieldsProps } from './IdentityFields';
 import { PhoneBookImport } from './PhoneBookImport';
 
-interface ContactFieldsProps extends PropsWithChildren {
-  form: ContactForm;
-  bookId: string;
-  bookKind: BookKind;
-  /** The contact that is being edited. */
-  exceptId?: string;
+interface ContactFieldsProps extends PropsWithChildren, Omit<IdentityFieldsProps, 'onChoose'> {
   keepDraft(): Promise<unknown>;
 }
 

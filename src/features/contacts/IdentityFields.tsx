@@ -6,7 +6,7 @@ import { useWording } from '@/providers/WordingProvider';
 import { contactForm, type ContactForm } from './contact-form';
 import { RepeatWarning, type RepeatWarningProps } from './RepeatWarning';
 
-interface IdentityFieldsProps extends Omit<RepeatWarningProps, 'field' | 'value'> {
+export interface IdentityFieldsProps extends Omit<RepeatWarningProps, 'field' | 'value'> {
   form: ContactForm;
   /** Where the keyboard's Next key leads from the address. */
   nextField?: 'opening';

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit/function';
-import { router, useLocalSearchParams, usePathname, type UnknownOutputParams } from 'expo-router';
+import { router, useLocalSearchParams, useSegments, type UnknownOutputParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { localValue } from '@/data/store/local-value';
@@ -30,7 +30,7 @@ export function useReopenInterruptedForm(): void {
 /** The form's side of `useReopenInterruptedForm`. */
 export function useInterruption() {
   const { store } = useSession();
-  const pathname = usePathname();
+  const pathname = `/${useSegments().join('/')}`;
   const params = useLocalSearchParams();
 
   async function whileAway<T>(job: () => Promise<T>): Promise<T> {
