@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { CashTotals } from '@/data/cash/reads';
 import type { PersonalReport, Report, ShopReport } from '@/data/reports/report';
-import { categoryName } from '@/i18n/category-name';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 
+import { categoryCharts } from './category-charts';
 import { ledgerSums } from './ledger-sums';
 import type { Sum } from './paper/parts';
 
@@ -64,27 +64,13 @@ function shopFigures(t: TFunction, report: ShopReport): ReportFigures {
   };
 }
 
-const categoryCharts = [
-  { direction: 'out', title: 'personal.spendingByCategory', tone: 'red' },
-  { direction: 'in', title: 'personal.incomeByCategory', tone: 'green' },
-] as const;
-
 function personalFigures(
   t: TFunction,
   { cash, ledger, categories }: PersonalReport,
 ): ReportFigures {
-  const spent: Sum = { label: t('personal.spent'), paisa: cash.outPaisa, tone: 'red' };
-  const income: Sum = { label: t('reports.income'), paisa: cash.inPaisa, tone: 'green' };
-  const charts = categoryCharts.map(({ direction, title, tone }) => ({
-    title: t(title),
-    isChart: true,
-    sums: categories
-      .filter((total) => total.direction === direction)
-      .map(({ category, paisa }) => ({ label: categoryName(t, category), paisa, tone })),
-  }));
   return {
-    main: spent,
-    beside: income,
+    main: { label: t('personal.spent'), paisa: cash.outPaisa, tone: 'red' },
+    beside: { label: t('reports.income'), paisa: cash.inPaisa, tone: 'green' },
     sections: [
       {
         title: t('reports.loans'),
@@ -93,7 +79,7 @@ function personalFigures(
         ),
         note: t('reports.loansNote'),
       },
-      ...charts.filter(({ sums }) => sums.length > 0),
+      ...categoryCharts(t, categories).map((chart) => ({ ...chart, isChart: true })),
     ],
   };
 }

@@ -1,6 +1,5 @@
 import type { Day, Period } from '@bakinama/core/days';
 import { signedPaisa } from '@bakinama/core/money';
-import { sumBy } from 'es-toolkit/math';
 import type { TFunction } from 'i18next';
 
 import type { Statement } from '@/data/reports/statement';
@@ -31,9 +30,16 @@ function closingSum(t: TFunction, paisa: number): Sum {
     : { label: t('documents.dueToYou'), paisa: -paisa, tone: 'green' };
 }
 
-/** A past balance says its day, so that nobody takes it for what is due now. */
-function balanceNote({ t, format }: Wording, { contact }: Statement, period: Period, today: Day) {
-  if (period.to < today) return t('documents.asOf', { date: format.day(period.to) });
+/** An earlier balance says its day, so that nobody takes it for what is due now. */
+function balanceNote(
+  { t, format }: Wording,
+  { contact, closingPaisa }: Statement,
+  period: Period,
+  today: Day,
+) {
+  if (period.to < today || closingPaisa !== contact.balancePaisa) {
+    return t('documents.asOf', { date: format.day(period.to) });
+  }
   if (!contact.nextPayDate || contact.balancePaisa === 0) return null;
   return `${ledgerTerms(t, contact.bookKind).label('payDate')}: ${format.day(contact.nextPayDate)}`;
 }
@@ -49,10 +55,7 @@ export function statementPaper(
   const { issuer, contact, entries, totals } = statement;
   const voice = contactVoice(t, contact.bookKind);
   const openingPaisa = period.kind === 'all' ? null : statement.openingPaisa;
-  const closing = closingSum(
-    t,
-    statement.openingPaisa + sumBy(entries, (entry) => entry.signedPaisa),
-  );
+  const closing = closingSum(t, statement.closingPaisa);
   const name = {
     title: t('documents.statement'),
     subject: contact.name,

@@ -1,7 +1,7 @@
 import { letterClusters } from '@bakinama/core/text';
 
 import { encodeReceipt } from '@/documents/receipt/encode-receipt';
-import { wrap } from '@/documents/receipt/wrap';
+import { wrap } from '@/documents/wrap';
 
 import { decodeEscPos } from '../../dev/devices/escpos-decoder';
 import { fonts, inkBox, print } from './support';

@@ -8,7 +8,7 @@ import { ORDER_FIELDS, placeOf, type EntryPlace } from '../entries/order';
 export const BATCH_SIZE = 250;
 
 /** Reads the rows that follow `last`, or the first ones. */
-export type BatchReader<Row> = (last: Row | null) => PromiseLike<Row[]>;
+type BatchReader<Row> = (last: Row | null) => PromiseLike<Row[]>;
 
 export async function forEachRow<Row>(read: BatchReader<Row>, visit: (row: Row) => unknown) {
   let last: Row | null = null;

@@ -1,3 +1,4 @@
+import type { Settings } from '@bakinama/core/records';
 import { eq } from 'drizzle-orm';
 
 import { books, shops } from '../schema/shops';
@@ -10,7 +11,12 @@ export interface Issuer {
   address: string | null;
 }
 
-/** Whom a book's documents come from. Those of a personal book never name a shop. */
+/** A personal book's documents never name a shop. */
+export function personalIssuer({ displayName }: Settings): Issuer {
+  return { name: displayName, address: null };
+}
+
+/** Whom a book's documents come from. */
 export async function readIssuer(db: Db, bookId: string): Promise<Issuer> {
   const found = await db
     .select({ kind: books.kind, shop: { name: shops.name, address: shops.address } })
@@ -19,5 +25,5 @@ export async function readIssuer(db: Db, bookId: string): Promise<Issuer> {
     .where(eq(books.id, bookId))
     .get();
   if (found && found.kind !== 'personal') return found.shop;
-  return { name: (await readSettings(db)).displayName, address: null };
+  return personalIssuer(await readSettings(db));
 }

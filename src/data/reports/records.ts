@@ -10,27 +10,31 @@ import type { Db } from '../store/store';
 import { BATCH_SIZE, restOfPeriod, timeOrder } from './batch';
 import { sumOf } from './sum';
 
-/** Each counts the rows of one kind that a period holds, to measure a download's progress. */
-export const recordCounters = [
-  ...[ledgerEntries, cashEntries].map(
-    (table) =>
-      (db: Db, { from, to }: DayRange) =>
-        db.$count(
-          table,
-          and(
-            inArray(table.bookId, db.select({ id: books.id }).from(books)),
-            between(table.day, from, to),
-            ne(table.signedPaisa, 0),
-          ),
-        ),
-  ),
-  ...[stockMoves, invoices].map(
-    (table) =>
-      (db: Db, { from, to }: DayRange) =>
-        db.$count(table, between(table.day, from, to)),
-  ),
-  ...[contacts, products].map((table) => (db: Db) => db.$count(table)),
-];
+type Counter = (db: Db) => PromiseLike<number>;
+
+/** Short jobs that together count the rows which a download reads, to measure its progress. */
+export function recordCounters({ from, to }: DayRange): Counter[] {
+  function entriesOf(table: typeof ledgerEntries | typeof cashEntries): Counter {
+    return (db) => {
+      // Naming the books lets SQLite use the index that starts with them.
+      const inAnyBook = inArray(table.bookId, db.select({ id: books.id }).from(books));
+      return db.$count(
+        table,
+        and(inAnyBook, between(table.day, from, to), ne(table.signedPaisa, 0)),
+      );
+    };
+  }
+  return [
+    (db) => db.$count(contacts),
+    entriesOf(ledgerEntries),
+    entriesOf(cashEntries),
+    // Products are read for the stock list, and again for their moves.
+    (db) => db.$count(products, eq(products.deleted, false)),
+    (db) => db.$count(products),
+    (db) => db.$count(stockMoves, between(stockMoves.day, from, to)),
+    (db) => db.$count(invoices, between(invoices.day, from, to)),
+  ];
+}
 
 /** By name. Deleted contacts too, because their entries still count in every total. */
 export function readContactBatch(db: Db, bookId: string, last: Contact | null) {

@@ -1,5 +1,6 @@
 import type { Day, DayRange } from '@bakinama/core/days';
 import { and, between, count, lt } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 
 import { readContact } from '../contacts/reads';
 import { oldestFirst, type EntryPlace } from '../entries/order';
@@ -56,11 +57,13 @@ export async function readStatement(db: Db, contactId: string, range: DayRange) 
     (last) => readEntryBatch(db, contactId, range, last),
     (entry) => entries.push(entry),
   );
+  const openingPaisa = await readBalanceBefore(db, contactId, range.from);
   return {
     contact,
     issuer: await readIssuer(db, contact.bookId),
-    openingPaisa: await readBalanceBefore(db, contactId, range.from),
+    openingPaisa,
     entries,
+    closingPaisa: openingPaisa + sumBy(entries, (entry) => entry.signedPaisa),
     totals: await readLedgerTotals(db, { contactId }, range),
   };
 }

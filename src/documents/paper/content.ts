@@ -1,7 +1,7 @@
 import { tidy } from '@bakinama/core/text';
 import { compact } from 'es-toolkit/array';
 
-import { wrap } from '../receipt/wrap';
+import { wrap } from '../wrap';
 import { html, type Html } from './html';
 import { textWidth } from './text-width';
 

@@ -1,13 +1,13 @@
 import type { Formatter } from '@bakinama/core/format';
 import { compact } from 'es-toolkit/array';
 
-import { words } from '../receipt/wrap';
+import { words } from '../wrap';
 import { figure, remark, text, type Block, type Content, type Tone } from './content';
 import type { Letterhead } from './pager';
 import { gap, row, type Cell } from './row';
 
 /** A shop or a person. */
-export interface Party {
+interface Party {
   name: string;
   phone?: string | null;
   address?: string | null;

@@ -64,7 +64,7 @@ export function row(columns: Column[], cells: Cell[], look: Look = 'plain'): Blo
 }
 
 /** A table's row. A tall one can be cut between lines, so that no page is left half empty. */
-export interface TableRow extends Block {
+interface TableRow extends Block {
   /** The part that fits `room` and the rest, or null if the row should move on whole. */
   cut(room: number): [Block, TableRow] | null;
 }

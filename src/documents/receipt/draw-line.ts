@@ -1,7 +1,7 @@
 import { fill, type Polygon } from './fill';
 import type { ReceiptLine } from './receipt';
 import type { Typeface } from './typeface';
-import { words, wrap } from './wrap';
+import { words, wrap } from '../wrap';
 
 // Sizes are in dots, of which a printer has eight to the millimetre.
 const TEXT_SIZE = 24;

@@ -1,7 +1,7 @@
 import { dayOf, type Day, type Period } from '@bakinama/core/days';
 import { tableNames } from '@bakinama/core/records';
 
-import type { Issuer } from '@/data/reports/issuer';
+import { personalIssuer, type Issuer } from '@/data/reports/issuer';
 import { recordCounters } from '@/data/reports/records';
 import type { Book } from '@/data/schema/shops';
 import { readSettings } from '@/data/settings';
@@ -63,7 +63,7 @@ async function writeVolumes(request: RecordsRequest, read: Store['read']): Promi
   const volumes: Volume[] = [];
   let total = 0;
   let done = 0;
-  for (const countRows of recordCounters) total += await read((db) => countRows(db, period));
+  for (const countRows of recordCounters(period)) total += await read(countRows);
 
   function onRows(count: number) {
     done += count;
@@ -86,7 +86,7 @@ async function writeVolumes(request: RecordsRequest, read: Store['read']): Promi
   for (const shop of shops.filter((each) => !isPersonalShop(each))) {
     await writeShop(binderFor(shop, shop.name), shop.id, allBooks, dayOf(madeAt));
   }
-  const owner = { name: (await read(readSettings)).displayName, address: null };
+  const owner = personalIssuer(await read(readSettings));
   await writePersonal(binderFor(owner, t('books.personal')), allBooks);
   return volumes;
 }

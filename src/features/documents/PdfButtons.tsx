@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
 
 import type { PdfActions } from './use-pdf';
@@ -6,11 +7,12 @@ import type { PdfActions } from './use-pdf';
 /** Print and Share, for the footer of a sheet or a screen. */
 export function PdfButtons({ share, print, isSharing, isPrinting }: PdfActions) {
   const { t } = useWording();
+  const isCramped = useIsCramped();
   return (
     <>
       <Button
         variant="secondary"
-        icon="printer-outline"
+        icon={isCramped ? undefined : 'printer-outline'}
         label={t('common.print')}
         isBusy={isPrinting}
         disabled={isSharing}
@@ -18,7 +20,7 @@ export function PdfButtons({ share, print, isSharing, isPrinting }: PdfActions) 
         className="flex-1"
       />
       <Button
-        icon="share-variant-outline"
+        icon={isCramped ? undefined : 'share-variant-outline'}
         label={t('common.share')}
         isBusy={isSharing}
         disabled={isPrinting}

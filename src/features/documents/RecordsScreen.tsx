@@ -11,6 +11,7 @@ import { usePeriod } from '@/hooks/use-period';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
+import { NoRecords } from './NoRecords';
 import { useVolumes } from './use-volumes';
 import { VolumeCard } from './VolumeCard';
 
@@ -29,15 +30,7 @@ function Outcome({ volumes, percent, isMaking }: ReturnType<typeof useVolumes>) 
     const hint = t(hasNoShop ? 'documents.personalRecordsHint' : 'documents.recordsHint');
     return <Notice icon="file-pdf-box" title={t('documents.allRecords')} message={hint} />;
   }
-  if (volumes.length === 0) {
-    return (
-      <Notice
-        icon="calendar-blank-outline"
-        title={t('documents.noRecords')}
-        message={t('documents.tryOtherPeriod')}
-      />
-    );
-  }
+  if (volumes.length === 0) return <NoRecords />;
   return (
     <>
       <Banner

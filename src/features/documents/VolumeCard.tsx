@@ -13,7 +13,7 @@ export function VolumeCard({ number, subject, pageCount, file }: Volume) {
   const { share, print } = usePdfActions(() => file);
   const name = t('documents.volume', { number });
   return (
-    <Card holdsRows>
+    <Card holdsRows testID="volume">
       <Row
         title={subject}
         subtitle={`${name} · ${t('documents.pageCount', { count: pageCount })}`}

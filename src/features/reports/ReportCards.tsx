@@ -1,3 +1,5 @@
+import { MAX_AMOUNT_PAISA } from '@bakinama/core/limits';
+
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { FigureLine } from '@/components/ui/FigureLine';
@@ -6,10 +8,10 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import type { Report } from '@/data/reports/report';
 import { reportFigures, type ReportSection } from '@/documents/report-figures';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
 
-/** From ten lakh taka on, the largest type no longer fits a small phone. */
-const LONG_AMOUNT_PAISA = 10_00_000_00;
+import { NoRecords } from '../documents/NoRecords';
 
 function SectionCard({ title, sums, isChart, note }: ReportSection) {
   return (
@@ -40,7 +42,8 @@ interface ReportCardsProps {
 export function ReportCards({ report }: ReportCardsProps) {
   const { t } = useWording();
   const { main, beside, sections } = reportFigures(t, report);
-  const size = main.paisa < LONG_AMOUNT_PAISA ? 'hero' : 'title';
+  const size = useIsCramped() || main.paisa > MAX_AMOUNT_PAISA ? 'title' : 'hero';
+  const isEmpty = sections.every(({ sums }) => sums.every(({ paisa }) => paisa === 0));
   return (
     <>
       <Panel
@@ -58,9 +61,11 @@ export function ReportCards({ report }: ReportCardsProps) {
         </Text>
         <Money testID="report-main" size={size} tone="onPanel" paisa={main.paisa} />
       </Panel>
-      {sections.map((section) => (
-        <SectionCard key={section.title} {...section} />
-      ))}
+      {isEmpty ? (
+        <NoRecords />
+      ) : (
+        sections.map((section) => <SectionCard key={section.title} {...section} />)
+      )}
     </>
   );
 }

@@ -7,7 +7,8 @@ import { PeriodPicker } from '@/components/forms/PeriodPicker';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { readReport, type Report, type ReportScope } from '@/data/reports/report';
+import { personalIssuer } from '@/data/reports/issuer';
+import { readReport, type ReportScope } from '@/data/reports/report';
 import { reportPaper } from '@/documents/report';
 import { usePeriod } from '@/hooks/use-period';
 import { useSession, useSettings, useWorkspace } from '@/providers/contexts';
@@ -28,13 +29,16 @@ export function ReportsScreen() {
   const { t } = useWording();
   const { store } = useSession();
   const { shop, isPersonalOnly } = useWorkspace();
-  const { displayName } = useSettings();
+  const settings = useSettings();
   const [period, setPeriod] = usePeriod('month');
-  const [chosenKind, setChosenKind] = useState<Report['kind']>('shop');
+  const [chosen, setChosen] = useState<ReportScope>();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  const scope: ReportScope = { kind: isPersonalOnly ? 'personal' : chosenKind, shopId: shop.id };
-  const issuer = scope.kind === 'shop' ? shop : { name: displayName, address: null };
+  const scope: ReportScope =
+    chosen?.shopId === shop.id
+      ? chosen
+      : { kind: isPersonalOnly ? 'personal' : 'shop', shopId: shop.id };
+  const issuer = scope.kind === 'shop' ? shop : personalIssuer(settings);
   const query = useReport(scope, period);
   const pdf = usePdf(async (wording) =>
     reportPaper(wording, await store.read((db) => readReport(db, scope, period)), issuer, period),
@@ -57,6 +61,7 @@ export function ReportsScreen() {
         icon: 'share-variant-outline',
         label: t('reports.sharePdf'),
         isBusy: pdf.isSharing,
+        disabled: pdf.isPrinting,
         onPress: pdf.share,
       }}
     >
@@ -78,7 +83,7 @@ export function ReportsScreen() {
             icon,
             title: t(`reports.${kind}Report`),
             mark: kind === scope.kind ? 'check' : undefined,
-            onPress: () => setChosenKind(kind),
+            onPress: () => setChosen({ kind, shopId: shop.id }),
           }))}
         />
       )}
