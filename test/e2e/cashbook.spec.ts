@@ -82,7 +82,7 @@ test('income and expenses are added, edited and deleted between the day’s bala
   await app.tap(t('common.undo'));
   await shows('cash-out', 350);
 
-  await app.tap(format.day(dayOf(Date.now())));
+  await app.tap(t('common.today'));
   await app.look('calendar');
   await app.choose(t('common.today'));
   await app.choose(t('common.month'));

@@ -2,12 +2,14 @@ import { periodAround, shiftPeriod, type Period, type PeriodKind } from '@bakina
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useDayName } from '@/hooks/use-day-name';
 import { periodName } from '@/i18n/period-name';
 import { useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { Button } from '../ui/Button';
 import { Choices } from '../ui/Choices';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { CalendarSheet } from './CalendarSheet';
 import { DayPicker } from './DayPicker';
 import { Stepper } from './Stepper';
@@ -52,6 +54,8 @@ function RangeEnds({ value, onChange }: PeriodProps) {
 function PeriodStepper({ value, onChange }: PeriodProps) {
   const wording = useWording();
   const { t } = wording;
+  const dayName = useDayName();
+  const name = value.kind === 'day' ? dayName(value.from) : periodName(wording, value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Stepper
@@ -59,12 +63,15 @@ function PeriodStepper({ value, onChange }: PeriodProps) {
       nextLabel={t('common.next')}
       onStep={(steps) => onChange(shiftPeriod(value, steps))}
     >
-      <Button
-        variant="plain"
-        icon="calendar-outline"
-        label={periodName(wording, value)}
+      <Touchable
+        aria-label={name}
         onPress={() => setIsOpen(true)}
-      />
+        className="-mx-2 min-h-12 justify-center"
+      >
+        <Text strong tone="link" className="text-center">
+          {name}
+        </Text>
+      </Touchable>
       {isOpen && (
         <CalendarSheet
           title={t('common.date')}
@@ -90,20 +97,23 @@ export function PeriodPicker({
   const today = useToday();
   const { kind, from, to } = period.value;
   const anchor = from <= today && today <= to ? today : from;
+  const fitsOneLine = kinds.length <= 2;
   return (
-    <View>
+    <View className={fitsOneLine ? '-mr-3 flex-row flex-wrap' : ''}>
       <Choices
-        scrolls
+        scrolls={!fitsOneLine}
         label={t('common.period')}
         options={kinds.map((value) => ({ value, label: t(kindLabels[value]) }))}
         value={kind}
         onChange={(chosen) => period.onChange(periodAround(chosen, anchor))}
       />
-      {kind === 'custom' ? (
-        <RangeEnds {...period} />
-      ) : (
-        kind !== 'all' && <PeriodStepper {...period} />
-      )}
+      <View className={fitsOneLine ? 'grow basis-48' : ''}>
+        {kind === 'custom' ? (
+          <RangeEnds {...period} />
+        ) : (
+          kind !== 'all' && <PeriodStepper {...period} />
+        )}
+      </View>
     </View>
   );
 }

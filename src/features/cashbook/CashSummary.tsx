@@ -1,9 +1,12 @@
 import type { DayRange } from '@bakinama/core/days';
+import { View } from 'react-native';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Card } from '@/components/ui/Card';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { Money } from '@/components/ui/Money';
 import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
 import type { Book } from '@/data/schema/shops';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -14,7 +17,22 @@ export interface SummaryProps {
   range: DayRange;
 }
 
-const onPanel = { tone: 'onPanel', isPrivate: true } as const;
+interface PanelFigureProps {
+  label: string;
+  paisa: number;
+  testID: string;
+}
+
+function PanelFigure({ label, ...amount }: PanelFigureProps) {
+  return (
+    <View>
+      <Text size="small" tone="onPanel">
+        {label}
+      </Text>
+      <Money isPrivate size="small" tone="onPanel" {...amount} />
+    </View>
+  );
+}
 
 export function CashSummary({ book, range }: SummaryProps) {
   const { t } = useWording();
@@ -24,31 +42,17 @@ export function CashSummary({ book, range }: SummaryProps) {
         <>
           <Panel
             strip={
-              <>
-                <FigureLine
-                  {...onPanel}
-                  testID="cash-opening"
-                  label={t('cash.opening')}
-                  paisa={openingPaisa}
-                />
-                <FigureLine
-                  {...onPanel}
-                  testID="cash-in"
-                  label={t('cash.cashIn')}
-                  paisa={inPaisa}
-                />
-                <FigureLine
-                  {...onPanel}
-                  testID="cash-out"
-                  label={t('cash.cashOut')}
-                  paisa={outPaisa}
-                />
-              </>
+              <View className="flex-row flex-wrap justify-between gap-x-2">
+                <PanelFigure testID="cash-opening" label={t('cash.opening')} paisa={openingPaisa} />
+                <PanelFigure testID="cash-in" label={t('cash.cashIn')} paisa={inPaisa} />
+                <PanelFigure testID="cash-out" label={t('cash.cashOut')} paisa={outPaisa} />
+              </View>
             }
           >
             <FigureLine
-              {...onPanel}
+              isPrivate
               isTotal
+              tone="onPanel"
               testID="cash-closing"
               label={t('cash.closing')}
               paisa={closingPaisa}

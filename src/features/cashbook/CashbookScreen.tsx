@@ -65,11 +65,7 @@ function OpenCashBook() {
         onEndReached={entries.loadMore}
         ListHeaderComponent={
           <View className="gap-2 pb-1">
-            <PeriodPicker
-              kinds={isPersonal ? ['day', 'month', 'year'] : ['day', 'month']}
-              value={period}
-              onChange={setPeriod}
-            />
+            <PeriodPicker kinds={['day', 'month']} value={period} onChange={setPeriod} />
             <Summary book={cashBook} range={period} />
           </View>
         }

@@ -5,7 +5,7 @@ export const cash = {
   out: { bn: 'খরচ', en: 'Expense' },
   cashIn: { bn: 'টাকা এলো', en: 'Cash in' },
   cashOut: { bn: 'টাকা গেলো', en: 'Cash out' },
-  opening: { bn: 'শুরুতে ছিল', en: 'Opening balance' },
+  opening: { bn: 'শুরুতে ছিল', en: 'Opening' },
   closing: { bn: 'হাতে আছে', en: 'Closing balance' },
   duesCollected: { bn: 'বাকি আদায়', en: 'Dues collected' },
   duesPaid: { bn: 'দেনা শোধ', en: 'Dues paid' },
