@@ -93,6 +93,7 @@ test('an empty personal account, a draft, and the largest amounts @tour', async 
   await app.look('personal-contact-empty');
   await record(app, 'borrowed', '2000');
   await expectBalance(app, 'youOwe', 2000);
+  await expect(app.testId('entry')).toBeInViewport();
   await app.look('personal-contact');
 
   await app.open(`/contacts/${trader}`);
@@ -103,9 +104,12 @@ test('an empty personal account, a draft, and the largest amounts @tour', async 
   await app.look('entry-largest');
   await app.row(t('entries.openAccount')).click();
   await app.tap(t('terms.boughtOnCredit'));
-  await app.fill(t('common.amount'), '999990000+1250+340.50+85×12+460+1200+75');
-  await app.look('entry-form-long-sum');
-  await app.open(`/contacts/${trader}/entry?type=payment&purpose=debt`);
-  await expect(app.text(t('entries.draftRestored'))).toBeVisible();
+  // A draft is written a moment after the last key, so a quick kill can come before it.
+  await expect(async () => {
+    await app.fill(t('common.amount'), '999990000+1250+340.50+85×12+460+1200+75');
+    await app.look('entry-form-long-sum');
+    await app.open(`/contacts/${trader}/entry?type=payment&purpose=debt`);
+    await expect(app.text(t('entries.draftRestored'))).toBeVisible();
+  }).toPass();
   await app.look('entry-form-draft');
 });

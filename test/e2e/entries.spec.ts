@@ -73,7 +73,8 @@ test('a draft survives a kill and is marked, but not once it is saved or discard
     await app.row(t('contacts.takePhoto')).click();
     await app.button(t('contacts.changePhoto', { label: t('entries.slip') })).waitFor();
     await app.open(`/contacts/${id}`);
-    await app.tap(t('terms.gaveCredit'));
+    // The second tap lands where Save is, and must not save the old amount.
+    await app.button(t('terms.gaveCredit')).dblclick({ delay: 80 });
     await expect(amount).toHaveValue(format.digits(keys));
     await expect(mark).toBeInViewport();
   }
@@ -135,6 +136,7 @@ test('an entry is back-dated and corrected, keeps its history, and returns from 
 test('a clock that has gone back makes the form ask about its date', async ({ app }) => {
   const { t } = app;
   await openCustomer(app);
+  await setSwitch(app.page, 'offline');
   await app.page.clock.setSystemTime('2010-01-01T10:00:00+06:00');
   await app.tap(t('terms.gaveCredit'));
   await tapKeys(app, '50');

@@ -28,7 +28,7 @@ export function Banner({
       role="alert"
       className={`rounded-control pl-3 ${isCompact ? 'flex-row flex-wrap items-center' : `pr-3 ${stacked}`} ${softGrounds[tone]}`}
     >
-      <View className={`flex-row gap-2 ${isCompact ? 'grow basis-32 items-center' : ''}`}>
+      <View className={`flex-row gap-2 ${isCompact ? 'grow basis-28 items-center py-1' : ''}`}>
         <Icon name={icon} tone={tone} size={22} />
         <Text size="small" tone={tone} className="flex-1">
           {message}

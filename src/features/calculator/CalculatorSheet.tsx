@@ -15,6 +15,7 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { FieldError } from '@/components/forms/FieldError';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
 
 import { Keypad } from './Keypad';
@@ -26,6 +27,15 @@ const ROWS = [
   ['7', '8', '9', '×'],
   ['4', '5', '6', '−'],
   ['1', '2', '3', '+'],
+  ['00', '0', '.', '='],
+] as const;
+
+/** One row fewer, which leaves a small screen room for the display. */
+const CRAMPED_ROWS = [
+  ['MC', 'MR', 'M−', 'M+', 'clear'],
+  ['7', '8', '9', '÷', 'erase'],
+  ['4', '5', '6', '×', '%'],
+  ['1', '2', '3', '−', '+'],
   ['00', '0', '.', '='],
 ] as const;
 
@@ -68,6 +78,7 @@ interface CalculatorSheetProps {
 export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProps) {
   const { t, format } = useWording();
   const [calculator, setCalculator] = useState(() => startCalculator(initial));
+  const isCramped = useIsCramped();
   const [refusedSum, setRefusedSum] = useState<string | null>(null);
   const { sum, memory, shortened } = calculator;
   const amount = workOutAmount(sum, shortened);
@@ -89,33 +100,36 @@ export function CalculatorSheet({ initial, onUse, onClose }: CalculatorSheetProp
     <Sheet
       title={t('calculator.title')}
       onClose={onClose}
-      footer={<Button label={t('calculator.useAmount')} onPress={giveAmount} className="flex-1" />}
-    >
-      <View>
-        <View className="min-h-28 justify-end rounded-control bg-page px-3 py-1">
-          {memory && (
-            <Text size="small" tone="muted" className="mb-auto">
-              {t('calculator.memory', { value: format.digits(resultText(memory)) })}
-            </Text>
-          )}
-          <SumInput
-            label={t('calculator.sum')}
-            value={sum}
-            className="text-right"
-            onChangeText={(typed) => setCalculator({ ...calculator, sum: typed, isResult: false })}
-            onSubmitEditing={() => press('=')}
-          />
-          <View
-            aria-live="polite"
-            className="min-h-8 flex-row flex-wrap items-center justify-end gap-x-2"
-          >
-            <Outcome
-              calculator={calculator}
-              refusal={refusedSum === sum && 'problem' in amount ? amount.problem : null}
-            />
-          </View>
+      footer={
+        <View className="flex-1 gap-2">
+          <Keypad rows={isCramped ? CRAMPED_ROWS : ROWS} onKey={press} />
+          <Button label={t('calculator.useAmount')} onPress={giveAmount} />
         </View>
-        <Keypad rows={ROWS} onKey={press} />
+      }
+    >
+      <View className="min-h-28 justify-end rounded-control bg-page px-3 py-1">
+        {memory && (
+          <Text size="small" tone="muted" className="mb-auto">
+            {t('calculator.memory', { value: format.digits(resultText(memory)) })}
+          </Text>
+        )}
+        <SumInput
+          label={t('calculator.sum')}
+          value={sum}
+          isSmall={isCramped}
+          className="text-right"
+          onChangeText={(typed) => setCalculator({ ...calculator, sum: typed, isResult: false })}
+          onSubmitEditing={() => press('=')}
+        />
+        <View
+          aria-live="polite"
+          className="min-h-8 flex-row flex-wrap items-center justify-end gap-x-2"
+        >
+          <Outcome
+            calculator={calculator}
+            refusal={refusedSum === sum && 'problem' in amount ? amount.problem : null}
+          />
+        </View>
       </View>
     </Sheet>
   );

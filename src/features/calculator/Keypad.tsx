@@ -29,11 +29,13 @@ function isNamed(key: CalculatorKey): key is keyof typeof keyNames {
 
 interface KeyCapProps {
   value: CalculatorKey;
+  /** How many columns it takes. */
+  span: number;
   onPress(): void;
   onLongPress?(): void;
 }
 
-function KeyCap({ value, ...handlers }: KeyCapProps) {
+function KeyCap({ value, span, ...handlers }: KeyCapProps) {
   const { t, format } = useWording();
   const face = value === 'clear' ? 'C' : format.digits(value);
   const isMemory = value.startsWith('M');
@@ -41,7 +43,8 @@ function KeyCap({ value, ...handlers }: KeyCapProps) {
   return (
     <Touchable
       aria-label={isNamed(value) ? t(`calculator.${keyNames[value]}`) : face}
-      className={`h-12 flex-1 items-center justify-center rounded-small ${isMemory ? '' : ground}`}
+      style={{ flex: span }}
+      className={`h-12 items-center justify-center rounded-small ${isMemory ? '' : ground}`}
       {...handlers}
     >
       {value === 'erase' ? (
@@ -68,6 +71,7 @@ interface KeypadProps<Key> {
 
 export function Keypad<Key extends CalculatorKey>({ rows, onKey }: KeypadProps<Key>) {
   const { system } = useDevices();
+  const columns = Math.max(...rows.map((row) => row.length));
   function press(key: Key | 'clear') {
     system.vibrate('key');
     onKey(key);
@@ -80,6 +84,7 @@ export function Keypad<Key extends CalculatorKey>({ rows, onKey }: KeypadProps<K
             <KeyCap
               key={key}
               value={key}
+              span={key === row.at(-1) ? columns - row.length + 1 : 1}
               onPress={() => press(key)}
               onLongPress={key === 'erase' ? () => press('clear') : undefined}
             />

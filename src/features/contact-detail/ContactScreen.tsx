@@ -16,6 +16,7 @@ import { ContactDateSheet } from '@/features/dues/ContactDateSheet';
 import { TotalsSheet } from '@/features/entries/TotalsSheet';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { RecordScreen } from '@/features/shell/RecordScreen';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useTask } from '@/hooks/use-task';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
@@ -53,6 +54,7 @@ function ContactDetail({ contact }: ContactProps) {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const { id, name, phone, photoUrl, bookKind } = contact;
+  const isCramped = useIsCramped();
   const close = () => setSheet(null);
   const avatar = <Avatar name={name} photoUrl={photoUrl} />;
 
@@ -70,7 +72,7 @@ function ContactDetail({ contact }: ContactProps) {
             {avatar}
           </Touchable>
         ) : (
-          avatar
+          !isCramped && avatar
         )
       }
       actions={
@@ -95,7 +97,7 @@ function ContactDetail({ contact }: ContactProps) {
         <EntrySearch contact={contact} />
       ) : (
         <>
-          <View className="gap-1 px-5 pb-1">
+          <View className="gap-2 px-5 pb-2">
             <StandingBanner contact={contact} />
             <AccountPanel contact={contact} onOpen={setSheet} />
           </View>

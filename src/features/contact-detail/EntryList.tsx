@@ -13,6 +13,9 @@ import { useEntries } from '@/features/entries/queries';
 import { useWording } from '@/providers/WordingProvider';
 import { useFeedback } from '@/stores/feedback';
 
+/** So few rows are drawn from the top, which keeps them in reading order. */
+const SHORT_LIST = 5;
+
 interface EntryListProps {
   contact: ContactInBook;
 }
@@ -25,7 +28,7 @@ interface LinesProps extends EntryListProps {
 function Lines({ contact, newestFirst, loadOlder }: LinesProps) {
   const list = useRef<FlashListRef<LedgerLine>>(null);
   const lines = useMemo(() => [...newestFirst].reverse(), [newestFirst]);
-  const [firstShown] = useState(lines.length - 1);
+  const [firstShown] = useState(lines.length > SHORT_LIST ? lines.length - 1 : undefined);
   const [height, setHeight] = useState(0);
   const isFocused = useIsFocused();
 
@@ -50,6 +53,7 @@ function Lines({ contact, newestFirst, loadOlder }: LinesProps) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryRow entry={item} bookKind={contact.bookKind} />}
         initialScrollIndex={firstShown}
+        onLoad={() => list.current?.scrollToEnd({ animated: false })}
         maintainVisibleContentPosition={{ autoscrollToBottomThreshold: 0.1 }}
         onStartReached={loadOlder}
         onStartReachedThreshold={2}

@@ -9,6 +9,7 @@ import { FieldError } from '@/components/forms/FieldError';
 import { Chip } from '@/components/ui/Chip';
 import { isLoan, outstandingFor, type EntryKind } from '@/data/entries/kinds';
 import { useDayName } from '@/hooks/use-day-name';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
@@ -61,6 +62,7 @@ interface EntryChipsProps {
 export function EntryChips({ editor, bookKind, balancePaisa }: EntryChipsProps) {
   const { t, format } = useWording();
   const dayName = useDayName();
+  const isCramped = useIsCramped();
   const today = useToday();
   const { form, set, setFocus, isPickingDay, setIsPickingDay } = editor;
   const { control } = form;
@@ -106,7 +108,7 @@ export function EntryChips({ editor, bookKind, balancePaisa }: EntryChipsProps) 
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="calendar-outline"
-          label={`${t('common.date')}: ${dayName(day ?? today)}`}
+          label={(isCramped ? '' : `${t('common.date')}: `) + dayName(day ?? today)}
           onPress={() => setIsPickingDay(true)}
         />
         {shortcut()}

@@ -16,6 +16,7 @@ import { useWording } from '@/providers/WordingProvider';
 
 import type { AmountName } from './AmountBox';
 import { AmountBoxes } from './AmountBoxes';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { TypedEntry } from './entry-form';
 import { EntryChips } from './EntryChips';
 import { entryTone } from './kinds';
@@ -54,18 +55,20 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
       leading={<Avatar name={contact.name} photoUrl={contact.photoUrl} />}
       scrolls={false}
       footer={
-        <Button
-          label={t('common.save')}
-          variant={entryTone(type)}
-          onPress={editor.submit}
-          className="flex-1"
-        />
+        <DoubleTapGuard>
+          <Button
+            label={t('common.save')}
+            variant={entryTone(type)}
+            onPress={editor.submit}
+            className="flex-1"
+          />
+        </DoubleTapGuard>
       }
     >
       <ScrollView
         ref={fields}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-1 px-5"
+        contentContainerClassName="gap-1 px-5 pb-1"
       >
         {editor.isRestored && (
           <Banner
@@ -80,7 +83,7 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
         <EntryChips editor={editor} {...account} />
         <NoteAndSlip editor={editor} />
       </ScrollView>
-      <View className="gap-1 px-5 pb-2 pt-1">
+      <View className="gap-1 border-t border-line px-5 pb-2 pt-1">
         <ResultingBalance control={form.control} {...account} />
         {focus !== 'note' && <Keypad rows={KEYS} onKey={(key) => press(focus, key)} />}
       </View>

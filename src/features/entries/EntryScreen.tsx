@@ -18,6 +18,7 @@ import { useTask } from '@/hooks/use-task';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EntryHistory } from './EntryHistory';
 import { entryTone } from './kinds';
 import { balanceText } from './phrases';
@@ -86,7 +87,11 @@ export function EntryDetail({ entry, history, contact }: EntryOfContact) {
           />
         )
       }
-      footer={<EntryButtons entry={entry} contact={contact} />}
+      footer={
+        <DoubleTapGuard>
+          <EntryButtons entry={entry} contact={contact} />
+        </DoubleTapGuard>
+      }
     >
       {entry.deleted ? (
         <Banner tone="red" icon="trash-can-outline" message={t('entries.isDeleted')} />

@@ -24,15 +24,13 @@ export function NoteAndSlip({ editor }: NoteAndSlipProps) {
 
   useEffect(() => {
     if (focus !== 'note') return;
-    // Android's back button hides the keyboard but leaves the focus, and so the keypad away.
-    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      // Android's back button hides the keyboard, but leaves the note focused.
+      Keyboard.dismiss();
+      setFocus('amount');
+    });
     return () => subscription.remove();
-  }, [focus]);
-
-  function changeFocus(isFocused: boolean) {
-    if (isFocused) setFocus('note');
-    else setFocus((current) => (current === 'note' ? 'amount' : current));
-  }
+  }, [focus, setFocus]);
 
   return (
     <View>
@@ -44,7 +42,8 @@ export function NoteAndSlip({ editor }: NoteAndSlipProps) {
             placeholder={t('common.note')}
             value={value}
             onChangeText={onChange}
-            onFocusChange={changeFocus}
+            onFocusChange={(isFocused) => isFocused && setFocus('note')}
+            onSubmitEditing={() => setFocus('amount')}
             isInvalid={Boolean(error)}
             enterKeyHint="done"
           />

@@ -43,7 +43,12 @@ export function expectBalance(app, term, taka) {
 
 export function expectRunning(app, takas) {
   const amounts = takas.map((taka) => app.format.money(Math.round(taka * 100)));
-  return expect(app.testId('running-balance')).toHaveText(amounts);
+  // A list reuses its rows, so only their places on the screen tell their order.
+  const fromTheTop = (cells) =>
+    cells
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map((cell) => cell.textContent);
+  return expect.poll(() => app.testId('running-balance').evaluateAll(fromTheTop)).toEqual(amounts);
 }
 
 /** Signs in and opens a customer whose entries `fill` writes. Returns the customer's id. */
