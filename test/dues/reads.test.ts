@@ -42,11 +42,11 @@ test('the round holds open balances whose date has come, the largest first on ea
   expect(await dueNames(shop)).toEqual(['overdue', 'today', 'I owe much', 'I owe little']);
   expect(await dueNames(shop, ['toPay'])).toEqual(['I owe much', 'I owe little']);
   expect((await shop.store.read(readDatedDues)).map(({ name }) => name)).toEqual([
-    'I owe much',
     'overdue',
+    'I owe much',
     'today',
-    'tomorrow',
     'I owe little',
+    'tomorrow',
   ]);
 });
 
@@ -90,6 +90,13 @@ test('settling hides a date without erasing it', async () => {
 
   await record(shop, id, 'credit', 20);
   expect(await dueNames(shop)).toEqual(['Rahim']);
+});
+
+test('paying too much does not turn their date into one on money that I owe', async () => {
+  const shop = await openShop();
+  await record(shop, await addDue(shop, 'Rahim', 480, 0), 'payment', 500);
+
+  expect(await shop.store.read(readDatedDues)).toEqual([]);
 });
 
 test.each([49, 50, 120])(

@@ -67,13 +67,13 @@ export interface DatedDue {
   day: Day;
 }
 
-/** Every open balance that has a date, past or future, in every book. The largest comes first. */
+/** Every open balance that has a date, past or future, in every book. */
 export function readDatedDues(db: Db): Promise<DatedDue[]> {
   return db
     .select({ name, balancePaisa, day: sql<Day>`${nextPayDate}` })
     .from(contacts)
     .where(isEverDue)
-    .orderBy(desc(sql`abs(${balancePaisa})`), id);
+    .orderBy(nextPayDate);
 }
 
 export async function hasDatedDues(db: Db): Promise<boolean> {

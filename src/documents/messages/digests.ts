@@ -2,7 +2,7 @@ import { dayOf, instantAt, shiftDay } from '@bakinama/core/days';
 import { groupBy } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 
-import { dueSides, sideOf } from '@/data/dues/due';
+import { dueSides, sideOf, type DueSide } from '@/data/dues/due';
 import type { DatedDue } from '@/data/dues/reads';
 import type { PlannedNotification } from '@/device/devices';
 import type { Wording } from '@/i18n/wording';
@@ -11,22 +11,36 @@ import type { Wording } from '@/i18n/wording';
 const MAX_DIGESTS = 60;
 const NAMED_PEOPLE = 3;
 
-/** A line for each side: its total, then the first few people. */
-function digestBody({ t, format }: Wording, dues: DatedDue[]): string {
-  const money = (paisa: number) => format.money(Math.abs(paisa));
-  return dueSides
-    .flatMap((side) => {
-      const people = dues.filter((due) => sideOf(due) === side);
-      if (people.length === 0) return [];
-      const names = people
-        .slice(0, NAMED_PEOPLE)
-        .map((due) => (people.length === 1 ? due.name : `${due.name} ${money(due.balancePaisa)}`));
-      const count = people.length - names.length;
-      if (count > 0) names.push(t('reminders.others', { count }));
-      const total = money(sumBy(people, (due) => due.balancePaisa));
-      return `${t(`dues.${side}`)} ${total}: ${names.join(', ')}`;
-    })
-    .join('\n');
+/** One side's dues so far. Only the few who are named are kept. */
+interface Tally {
+  side: DueSide;
+  count: number;
+  paisa: number;
+  largest: DatedDue[];
+}
+
+function sizeOf(due: DatedDue): number {
+  return Math.abs(due.balancePaisa);
+}
+
+function withNewcomers({ side, count, paisa, largest }: Tally, dues: DatedDue[]): Tally {
+  const newcomers = dues.filter((due) => sideOf(due) === side);
+  return {
+    side,
+    count: count + newcomers.length,
+    paisa: paisa + sumBy(newcomers, sizeOf),
+    largest: [...largest, ...newcomers]
+      .sort((a, b) => sizeOf(b) - sizeOf(a))
+      .slice(0, NAMED_PEOPLE),
+  };
+}
+
+function lineOf({ t, format }: Wording, { side, count, paisa, largest }: Tally): string {
+  const names = largest.map((due) =>
+    count === 1 ? due.name : `${due.name} ${format.money(sizeOf(due))}`,
+  );
+  if (count > NAMED_PEOPLE) names.push(t('reminders.others', { count: count - NAMED_PEOPLE }));
+  return `${t(`dues.${side}`)} ${format.money(paisa)}: ${names.join(', ')}`;
 }
 
 interface DigestTiming {
@@ -37,7 +51,7 @@ interface DigestTiming {
 
 /**
  * The wanted schedule: one digest a day, from the first day on which anyone is due. People stay in
- * every later digest, because a phone may drop any one of them. `dues` has the largest first.
+ * every later digest, because a phone may drop any one of them.
  */
 export function planDigests(
   wording: Wording,
@@ -51,14 +65,14 @@ export function planDigests(
   if (!firstDay) return [];
 
   const title = wording.t('reminders.digestTitle');
+  let tallies = dueSides.map((side): Tally => ({ side, count: 0, paisa: 0, largest: [] }));
   let body = '';
   return range(MAX_DIGESTS).map((offset) => {
     const day = shiftDay(firstDay, offset);
-    if (day in joining) {
-      body = digestBody(
-        wording,
-        dues.filter((due) => due.day <= day),
-      );
+    const newcomers = joining[day];
+    if (newcomers) {
+      tallies = tallies.map((tally) => withNewcomers(tally, newcomers));
+      body = tallies.flatMap((tally) => (tally.count > 0 ? lineOf(wording, tally) : [])).join('\n');
     }
     return { id: `dues-${day}`, fireAt: instantAt(day, reminderTime), title, body };
   });

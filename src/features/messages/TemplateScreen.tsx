@@ -128,7 +128,7 @@ export function TemplateScreen() {
         {problem && (
           <Text role="alert" size="small" tone="red">
             {t(`messages.${problem.kind}`, {
-              placeholder: problem.placeholder,
+              placeholder: problem.placeholder ?? '',
               limit: MAX_NOTE_LENGTH,
             })}
           </Text>
