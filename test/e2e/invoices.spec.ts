@@ -109,6 +109,12 @@ test('paid follows the total until it is typed, and each rule shows beside its f
   await expect(warning).toHaveCount(2);
   await expect(paid).toHaveValue(format.typedAmount(504_50));
 
+  await app.button(t('calculator.title')).last().click();
+  await app.tap(t('calculator.useAmount'));
+  await expect(app.choice(t('invoices.paidInFull'))).not.toBeChecked();
+  await expect(paid).toHaveValue(format.typedAmount(504_50));
+  await app.choose(t('invoices.paidInFull'));
+
   await paid.click();
   await paid.pressSequentially('500');
   await expect(app.text(t('invoices.customerNeeded'))).toBeVisible();
@@ -149,6 +155,7 @@ test('a half-filled invoice outlives leaving, a kill and a full disk, and is sav
   await app.open('/stock');
   await app.tap(t('invoices.newSale'));
   await expect(app.text(t('invoices.draftRestored'))).toBeVisible();
+  await app.look('sale-restored');
   await setSwitch(page, 'diskFull');
   await app.tap(t('common.save'));
   await expect(app.toast()).toContainText(t('common.diskFull'));

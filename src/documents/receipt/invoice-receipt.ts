@@ -18,7 +18,7 @@ export function invoiceReceipt({ t, format }: Wording, invoice: FullInvoice): Re
   });
   const totals = totalLines(t, invoice).map(({ key, label, paisa, isTotal }): ReceiptLine => ({
     kind: 'pair',
-    left: key === 'due' && kind === 'sale' ? t('documents.yourInvoiceDue') : label,
+    left: key === 'due' && kind === 'sale' ? t('invoices.yourDue') : label,
     right: format.money(paisa),
     bold: isTotal,
   }));

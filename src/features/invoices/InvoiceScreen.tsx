@@ -111,7 +111,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
         label={t('invoices.sharePdf')}
         isBusy={pdf.isSharing}
         onPress={pdf.share}
-        className="flex-1"
+        className="shrink grow"
       />
       {isActive && (
         <Button
@@ -119,7 +119,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
           label={t('invoices.thermalPrint')}
           isBusy={job.isRunning}
           onPress={job.start}
-          className="flex-1"
+          className="shrink grow"
         />
       )}
     </>

@@ -14,7 +14,6 @@ export function NewInvoiceButtons() {
         className="flex-1"
       />
       <Button
-        icon="cart-outline"
         label={t('invoices.newSale')}
         onPress={() => router.navigate('/invoices/new?kind=sale')}
         className="flex-1"

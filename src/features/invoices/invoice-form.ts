@@ -52,12 +52,12 @@ export function invoiceForm(kind: InvoiceKind) {
 }
 
 /** The totals so far. A field that cannot be read shows its own error, and counts as untouched. */
-export function previewTotals({ lines, discountPaisa, paidPaisa }: TypedInvoice) {
+export function previewTotals({ lines, ...typed }: TypedInvoice) {
   const { shape } = fields;
-  const { totalPaisa, duePaisa } = invoiceTotals({
+  const { totalPaisa, paidPaisa, duePaisa } = invoiceTotals({
     lines,
-    discountPaisa: shape.discountPaisa.safeParse(discountPaisa).data ?? 0,
-    paidPaisa: shape.paidPaisa.safeParse(paidPaisa).data,
+    discountPaisa: shape.discountPaisa.safeParse(typed.discountPaisa).data ?? 0,
+    paidPaisa: shape.paidPaisa.safeParse(typed.paidPaisa).data,
   });
-  return { totalPaisa: Math.max(totalPaisa, 0), duePaisa };
+  return { totalPaisa: Math.max(totalPaisa, 0), paidPaisa: Math.max(paidPaisa, 0), duePaisa };
 }

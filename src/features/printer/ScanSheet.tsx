@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Sheet } from '@/components/feedback/Sheet';
@@ -48,19 +48,21 @@ interface ScanProps {
 function Scan({ onChoose, onRetry }: ScanProps) {
   const { t } = useWording();
   const { found, status } = useScan();
-  if (status !== 'scanning' && status !== 'ended') {
-    return <PrinterNotice problem={status} onRetry={onRetry} />;
-  }
-
   const again = { label: t('printer.scanAgain'), onPress: onRetry };
-  if (status === 'ended' && found.length === 0) {
+  if (status !== 'scanning' && found.length === 0) {
     return (
-      <Notice
-        icon="printer-search"
-        title={t('printer.noneFound')}
-        message={t('printer.notConnectedHelp')}
-        action={again}
-      />
+      <ScrollView contentContainerClassName="grow">
+        {status === 'ended' ? (
+          <Notice
+            icon="printer-search"
+            title={t('printer.noneFound')}
+            message={t('printer.notConnectedHelp')}
+            action={again}
+          />
+        ) : (
+          <PrinterNotice problem={status} onRetry={onRetry} />
+        )}
+      </ScrollView>
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -37,12 +37,14 @@ export function ProductList({ typed, onType, onChoose, onLeave }: ProductListPro
 
   if (hasNoProducts) {
     return (
-      <Notice
-        icon="package-variant-closed"
-        title={t('stock.empty')}
-        message={t('stock.emptyHint')}
-        action={add}
-      />
+      <ScrollView contentContainerClassName="grow">
+        <Notice
+          icon="package-variant-closed"
+          title={t('stock.empty')}
+          message={t('stock.emptyHint')}
+          action={add}
+        />
+      </ScrollView>
     );
   }
   return (

@@ -26,7 +26,7 @@ export function ProductRow({ product, onPress }: ProductRowProps) {
     </>
   );
   return (
-    <Row isRuled title={product.name} trailing={stock} onPress={onPress}>
+    <Row testID="product-row" isRuled title={product.name} trailing={stock} onPress={onPress}>
       <View className="flex-row flex-wrap gap-x-2">
         {(['buy', 'sell'] as const).map((side) => (
           <Text key={side} size="small" tone="muted">

@@ -48,7 +48,7 @@ function Summary({ product }: ProductProps) {
           </Text>
           <StockBadge product={product} />
         </View>
-        <Text strong size="hero" tone="onPanel" testID="product-stock">
+        <Text strong size="title" tone="onPanel" testID="product-stock">
           {stockText(format, product)}
         </Text>
       </Panel>
@@ -65,21 +65,21 @@ function ProductDetail({ product }: ProductProps) {
     <>
       <Button
         variant="secondary"
-        icon="pencil-outline"
         label={t('common.edit')}
         onPress={() => router.push(`/products/${product.id}/edit`)}
+        className="grow"
       />
       <Button
-        icon="plus-minus-variant"
         label={t('stock.adjust')}
         onPress={() => setIsAdjusting(true)}
-        className="flex-1"
+        className="shrink grow"
       />
     </>
   );
   return (
     <Screen title={product.name} scrolls={false} footer={!product.deleted && buttons}>
       <List
+        tabIndex={0}
         data={moves.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <MoveRow move={item} unit={product.unit} />}

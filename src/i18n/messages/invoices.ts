@@ -45,6 +45,7 @@ export const invoices = {
   total: { bn: 'সর্বমোট', en: 'Total' },
   paid: { bn: 'পরিশোধ', en: 'Paid' },
   due: { bn: 'বাকি', en: 'Due' },
+  yourDue: { bn: 'আপনার বাকি', en: 'Your due' },
   payment: { bn: 'কতটা পরিশোধ', en: 'How much is paid' },
   paidInFull: { bn: 'পুরো নগদ', en: 'Paid in full' },
   allOnCredit: { bn: 'পুরো বাকি', en: 'All on credit' },
