@@ -78,7 +78,7 @@ CREATE TABLE `LedgerEntry` (
 );
 --> statement-breakpoint
 CREATE INDEX `LedgerEntry_contact` ON `LedgerEntry` (`contactId`,`deleted`,`day`,`date`,`id`,`signedPaisa`,`purpose`);--> statement-breakpoint
-CREATE INDEX `LedgerEntry_book` ON `LedgerEntry` (`bookId`,`day`,`purpose`,`signedPaisa`);--> statement-breakpoint
+CREATE INDEX `LedgerEntry_book` ON `LedgerEntry` (`bookId`,`purpose`,`day`,`signedPaisa`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_note` ON `LedgerEntry` (`bookId`,`day`,`date`,`searchKey`) WHERE "LedgerEntry"."searchKey" is not null;--> statement-breakpoint
 CREATE INDEX `LedgerEntry_amount` ON `LedgerEntry` (`amountPaisa`,`bookId`,`day`,`date`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_invoice` ON `LedgerEntry` (`invoiceId`) WHERE "LedgerEntry"."invoiceId" is not null;--> statement-breakpoint

@@ -1,10 +1,9 @@
 import type { Day, DayRange } from '@bakinama/core/days';
-import { and, between, eq, getTableColumns, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, lt, ne, sql } from 'drizzle-orm';
 
 import type { EntryPlace } from '../entries/order';
 import { cashEntries } from '../schema/cash';
 import { contacts, ledgerEntries, type Contact } from '../schema/ledger';
-import { books } from '../schema/shops';
 import { invoices, products, stockMoves, type Product } from '../schema/trade';
 import type { Db } from '../store/store';
 import { BATCH_SIZE, restOfPeriod, timeOrder } from './batch';
@@ -15,14 +14,7 @@ type Counter = (db: Db) => PromiseLike<number>;
 /** Short jobs that together count the rows which a download reads, to measure its progress. */
 export function recordCounters({ from, to }: DayRange): Counter[] {
   function entriesOf(table: typeof ledgerEntries | typeof cashEntries): Counter {
-    return (db) => {
-      // Naming the books lets SQLite use the index that starts with them.
-      const inAnyBook = inArray(table.bookId, db.select({ id: books.id }).from(books));
-      return db.$count(
-        table,
-        and(inAnyBook, between(table.day, from, to), ne(table.signedPaisa, 0)),
-      );
-    };
+    return (db) => db.$count(table, and(between(table.day, from, to), ne(table.signedPaisa, 0)));
   }
   return [
     (db) => db.$count(contacts),

@@ -80,7 +80,7 @@ export const ledgerEntries = sqliteTable(
       entry.signedPaisa,
       entry.purpose,
     ),
-    index('LedgerEntry_book').on(entry.bookId, entry.day, entry.purpose, entry.signedPaisa),
+    index('LedgerEntry_book').on(entry.bookId, entry.purpose, entry.day, entry.signedPaisa),
     // A search of the whole book reads these two instead of the table.
     index('LedgerEntry_note')
       .on(entry.bookId, entry.day, entry.date, entry.searchKey)
