@@ -41,7 +41,7 @@ export function writeCash(binder: Binder, book: Book): Promise<void> {
     startTable: (opening) =>
       startAccountTable(pager(), wording, {
         caption: sectionTitle(book.name),
-        opening: { label: t('cash.opening'), total: opening },
+        opening: { label: t('documents.openingBalance'), total: opening },
         rises: { title: t('cash.cashIn'), tone: 'green' },
         falls: { title: t('cash.cashOut'), tone: 'red' },
         totalTitle: t('terms.runningBalance'),

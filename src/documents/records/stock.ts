@@ -74,7 +74,7 @@ export async function writeStockMoves(binder: Binder, shopId: string): Promise<v
       startTable: (opening) =>
         startAccountTable(pager(), wording, {
           caption: sectionTitle(name, remark(details)),
-          opening: { label: t('cash.opening'), total: opening },
+          opening: { label: t('documents.openingBalance'), total: opening },
           rises: { title: t('documents.stockIn'), tone: 'green' },
           falls: { title: t('documents.stockOut'), tone: 'red' },
           totalTitle: t('common.tabStock'),

@@ -13,6 +13,7 @@ export const documents = {
   broughtOver: { bn: 'আগের পাতার জের', en: 'From the previous page' },
   broughtForward: { bn: 'আগের বাকি', en: 'Brought forward' },
   loanBroughtForward: { bn: 'আগের ধার', en: 'Brought forward' },
+  openingBalance: { bn: 'শুরুর জের', en: 'Opening balance' },
   closingBalance: { bn: 'শেষ জের', en: 'Closing balance' },
   total: { bn: 'মোট', en: 'Total' },
   serial: { bn: 'নং', en: 'No.' },
