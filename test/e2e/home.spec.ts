@@ -27,7 +27,7 @@ test('acceptance 1: a new shop shows the empty state and nothing receivable @tou
 
   await expect(app.text(t('ledger.noCustomers'))).toBeVisible();
   await expect(app.testId('receivable')).toHaveText(format.money(0));
-  await expect(app.button(t('contacts.addCustomer'))).toBeInViewport();
+  await expect(app.button(t('contacts.addCustomer'))).toBeInViewport({ ratio: 1 });
   await app.look('home-empty');
 
   await app.row(t('books.ledger')).click();

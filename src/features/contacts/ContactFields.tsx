@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { PickerField } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import { Choices } from '@/components/ui/Choices';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -22,6 +23,7 @@ interface ContactFieldsProps extends PropsWithChildren, Omit<IdentityFieldsProps
 /** Every detail of a contact. Children go after the address. */
 export function ContactFields({ keepDraft, children, ...identity }: ContactFieldsProps) {
   const { t, format } = useWording();
+  const isCramped = useIsCramped();
   const { bookKind } = identity;
   const { control } = identity.form;
   const { value: photoUrl, onChange: setPhoto } = useController({
@@ -37,7 +39,7 @@ export function ContactFields({ keepDraft, children, ...identity }: ContactField
     <>
       <View className="flex-row items-center gap-3">
         <PhotoButton
-          shape="portrait"
+          shape={isCramped ? 'small' : 'portrait'}
           label={t('contacts.photo')}
           value={photoUrl}
           onChange={setPhoto}

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Money } from '@/components/ui/Money';
 import { Panel } from '@/components/ui/Panel';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextProps } from '@/components/ui/Text';
 import type { BookBalances } from '@/data/contacts/totals';
 import type { Book } from '@/data/schema/shops';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 import { toggleAmounts, usePreferences } from '@/stores/preferences';
@@ -23,10 +24,11 @@ interface BalancePanelProps {
 export function BalancePanel({ book, balances }: BalancePanelProps) {
   const { t } = useWording();
   const isHidden = usePreferences(({ hideAmounts }) => hideAmounts);
+  const isCramped = useIsCramped();
   const [sheet, setSheet] = useState<'totals' | 'pdf' | null>(null);
   const close = () => setSheet(null);
 
-  function figure(side: 'receivable' | 'payable', size: 'title' | 'body') {
+  function figure(side: 'receivable' | 'payable', size: TextProps['size']) {
     return (
       <>
         <Text size="small" tone="onPanel">
@@ -55,7 +57,7 @@ export function BalancePanel({ book, balances }: BalancePanelProps) {
         strip={
           <View className="-my-2 -mr-3 flex-row items-center">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-              {figure('payable', 'body')}
+              {figure('payable', isCramped ? 'small' : 'body')}
             </View>
             <IconButton
               variant="onPanel"

@@ -2,6 +2,7 @@ import type { BookKind } from '@bakinama/core/records';
 
 import { Notice } from '@/components/feedback/Notice';
 import type { ContactFilter } from '@/data/contacts/list';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
 
 import { addButton } from './add-button';
@@ -16,6 +17,7 @@ interface EmptyListProps {
 /** Says why the list has no row, and what to do next. */
 export function EmptyList({ bookKind, isBookEmpty, typed, filter }: EmptyListProps) {
   const { t } = useWording();
+  const hasRoom = !useIsCramped();
   const isPersonal = bookKind === 'personal';
   if (typed) {
     return (
@@ -31,7 +33,7 @@ export function EmptyList({ bookKind, isBookEmpty, typed, filter }: EmptyListPro
       <Notice
         icon={isPersonal ? 'account-heart-outline' : 'notebook-edit-outline'}
         title={t(isPersonal ? 'ledger.nobody' : 'ledger.noCustomers')}
-        message={t(isPersonal ? 'ledger.startPersonal' : 'ledger.startShop')}
+        message={hasRoom ? t(isPersonal ? 'ledger.startPersonal' : 'ledger.startShop') : undefined}
         action={addButton(t, bookKind)}
       />
     );

@@ -53,6 +53,8 @@ export function LedgerList({ book, balances, isBookEmpty, search }: LedgerListPr
     showsEveryone: unfoldedFor === typed,
   });
   const failed = [balances, contacts, entries].find(({ error }) => error);
+  const showsSummary = !isOpen && !failed;
+  // "Nothing found" waits until the entries have been searched too.
   const isRead = contacts.data && entries.data && (!typed || settled === typed);
   const whole = { ...balances, data: isRead || items.length > 0 ? balances.data : undefined };
 
@@ -107,8 +109,8 @@ export function LedgerList({ book, balances, isBookEmpty, search }: LedgerListPr
       onEndReached={items.at(-1)?.kind === 'entry' ? entries.loadMore : contacts.loadMore}
       ListHeaderComponent={
         <View className={isBookEmpty ? 'pb-4' : 'gap-2'}>
-          {!isOpen && <BalancePanel book={book} balances={balances.data} />}
-          {!isOpen && !isBookEmpty && <DueCard />}
+          {showsSummary && <BalancePanel book={book} balances={balances.data} />}
+          {showsSummary && !isBookEmpty && <DueCard />}
           {(isOpen || !isBookEmpty) && (
             <ListControls
               search={search}

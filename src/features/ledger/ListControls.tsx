@@ -7,6 +7,7 @@ import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { contactFilters, contactSorts, type ContactListing } from '@/data/contacts/list';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
 
 import type { Search } from './use-search';
@@ -28,6 +29,7 @@ interface ListControlsProps {
 /** The search box, with the sort and the filters, which make way while it is in use. */
 export function ListControls({ search, view, onChange }: ListControlsProps) {
   const { t } = useWording();
+  const isCramped = useIsCramped();
   const [isSorting, setIsSorting] = useState(false);
   return (
     <View>
@@ -37,7 +39,7 @@ export function ListControls({ search, view, onChange }: ListControlsProps) {
         )}
         <View className="flex-1">
           <SearchBox
-            label={t('ledger.search')}
+            label={t(isCramped ? 'common.search' : 'ledger.search')}
             value={search.text}
             onChange={search.setText}
             onFocusChange={(isFocused) => isFocused && search.open()}
