@@ -32,6 +32,7 @@ const LONG_TOAST_MS = 7000;
 export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, sheets: [] }));
 
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
+let hasTappedSinceToast = false;
 
 export function dismissToast(): void {
   clearTimeout(toastTimer);
@@ -43,7 +44,17 @@ export function showToast(toast: Toast): void {
   clearTimeout(toastTimer);
   const needsTime = toast.actions || toast.offer || toast.kind === 'failure';
   toastTimer = setTimeout(dismissToast, needsTime ? LONG_TOAST_MS : PLAIN_TOAST_MS);
+  hasTappedSinceToast = false;
   useFeedback.setState({ toast });
+}
+
+export function noteTap(): void {
+  hasTappedSinceToast = true;
+}
+
+/** A toast follows its own action to the next screen, but not a user who has moved on. */
+export function dismissToastLeftBehind(): void {
+  if (hasTappedSinceToast) dismissToast();
 }
 
 /** Asks a yes-or-no question in a dialog. */

@@ -1,4 +1,6 @@
-import { useFeedback } from '@/stores/feedback';
+import { useLayoutEffect } from 'react';
+
+import { dismissToastLeftBehind, useFeedback } from '@/stores/feedback';
 
 import { QuestionDialog } from './QuestionDialog';
 import { ToastCard } from './ToastCard';
@@ -10,6 +12,7 @@ interface FeedbackOutletProps {
 
 /** Shows the toast and the open question, if this is the topmost layer. */
 export function FeedbackOutlet({ sheetId }: FeedbackOutletProps) {
+  useLayoutEffect(() => dismissToastLeftBehind(), []);
   const isTopmost = useFeedback(({ sheets }) => sheets.at(-1) === sheetId);
   if (!isTopmost) return null;
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,8 +20,7 @@ interface SheetProps extends PropsWithChildren {
   scrolls?: boolean;
 }
 
-/** A bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: SheetProps) {
+function OpenSheet({ title, onClose, footer, scrolls = true, children }: SheetProps) {
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   const id = useId();
@@ -55,4 +55,9 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Shee
       </View>
     </Overlay>
   );
+}
+
+/** A bottom sheet. It is open for as long as it is rendered and its screen is in front. */
+export function Sheet(props: SheetProps) {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
