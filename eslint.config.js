@@ -3,7 +3,8 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const tooling = ['./dev', './test', './bench'];
-const views = ['./src/features', './src/components', './src/providers', './src/stores'];
+const sharedViews = ['./src/components', './src/hooks', './src/providers', './src/stores'];
+const views = ['./src/features', ...sharedViews];
 const logic = ['./src/data', './src/sync', './src/api', './src/session', './src/documents'];
 
 /** Imports point one way: routes → features → data, sync, documents → core. */
@@ -14,8 +15,8 @@ const zones = [
   { target: './server', from: ['./app', './src'] },
   { target: './src', from: ['./app', './server'] },
   { target: './app', from: ['./server', ...logic] },
-  { target: ['./src/components', './src/stores'], from: './src/features' },
-  { target: [...logic, './src/device'], from: views },
+  { target: sharedViews, from: './src/features' },
+  { target: [...logic, './src/device', './src/i18n'], from: views },
   { target: './src/data', from: ['./src/sync', './src/api', './src/session', './src/documents'] },
 ];
 

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { readSettings } from '@/data/settings';
 import type { Db } from '@/data/store/store';
 import { readWorkspace, workspaceTopics } from '@/data/workspace';
-import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useForeground } from '@/hooks/use-foreground';
 import type { Session } from '@/session/types';
 import { dismissToast } from '@/stores/feedback';
@@ -58,7 +57,6 @@ export function AccountProvider({ children }: PropsWithChildren) {
   });
   useAccountLocale(session?.store, account?.settings);
   useForeground(() => session?.sync.nudge());
-  useReminderSchedule();
 
   function stage(): Stage {
     if (!session || isExpired) return 'signIn';

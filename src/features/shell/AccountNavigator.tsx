@@ -1,9 +1,8 @@
 import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { NextDateOutlet } from '@/features/dues/NextDateOutlet';
 import { useDevices, useStage } from '@/providers/contexts';
-
-import { NextDateOutlet } from '../dues/NextDateOutlet';
 
 function OpenAccount() {
   const { notifications } = useDevices();

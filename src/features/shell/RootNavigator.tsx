@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, useState } from 'react';
 
+import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useStage } from '@/providers/contexts';
 import { useColors } from '@/theme/colors';
 
@@ -14,6 +15,7 @@ const routeOfStage = {
 
 /** Shows the one part of the app that the account's state allows. */
 export function RootNavigator() {
+  useReminderSchedule();
   const { page } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),

@@ -1,6 +1,5 @@
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
-
-import { BackupBadge } from '../backup/BackupBadge';
+import { BackupBadge } from '@/features/backup/BackupBadge';
 
 /** A tab's frame. Its header ends with the backup status. */
 export function TabScreen({ actions, ...screen }: ScreenProps) {
