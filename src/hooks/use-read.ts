@@ -42,7 +42,7 @@ export function usePagedRead<Item, Cursor>(
   readPage: (db: Db, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ) {
   const { store, key: sessionKey } = useSession();
-  const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
+  const { data, error, fetchNextPage, hasNextPage } = useInfiniteQuery({
     queryKey: [sessionKey, ...key],
     queryFn: ({ pageParam }) => store.read((db) => readPage(db, pageParam as Cursor | null)),
     initialPageParam: null as Cursor | null,
@@ -56,5 +56,5 @@ export function usePagedRead<Item, Cursor>(
     // Cancelling a refresh that is under way would leave outdated pages on screen.
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
-  return { data, error, refetch, loadMore, hasMore: hasNextPage };
+  return { data, error, loadMore, hasMore: hasNextPage };
 }

@@ -31,7 +31,24 @@ export function followSession({ store, key }: Session): () => void {
   };
 }
 
+/** Runs the reads that went out of date while their screen was covered, now that it is shown. */
+export function catchUpReads(): void {
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}
+
+function hasFailed(query: Query): boolean {
+  return query.state.status === 'error';
+}
+
+/** One cause usually fails several of a screen's reads, so one tap tries them all. */
+export function retryFailedReads(): Promise<void> {
+  return queryClient.refetchQueries({ predicate: hasFailed });
+}
+
 /** Without this, starting over after a crash would meet the cached error again. */
 export function forgetFailedReads(): void {
-  queryClient.removeQueries({ predicate: (query) => query.state.status === 'error' });
+  queryClient.removeQueries({ predicate: hasFailed });
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { retryFailedReads } from '@/providers/query-client';
 import { useWording } from '@/providers/WordingProvider';
 
 import { Notice } from './Notice';
@@ -8,7 +9,6 @@ import { Spinner } from './Spinner';
 export interface Loadable<Data> {
   data: Data | undefined;
   error: Error | null;
-  refetch(): unknown;
 }
 
 interface LoadedProps<Data> {
@@ -25,7 +25,7 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
         icon="alert-circle-outline"
         title={t('common.readFailed')}
         message={t('common.recordsAreSafe')}
-        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+        action={{ label: t('common.tryAgain'), onPress: retryFailedReads }}
       />
     );
   }

@@ -66,7 +66,7 @@ function OpenCashBook() {
         ListHeaderComponent={
           <View className="gap-2 pb-1">
             <PeriodPicker kinds={['day', 'month']} value={period} onChange={setPeriod} />
-            <Summary book={cashBook} range={period} />
+            {!entries.error && <Summary book={cashBook} range={period} />}
           </View>
         }
         ListEmptyComponent={

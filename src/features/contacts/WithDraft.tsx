@@ -19,10 +19,10 @@ interface WithDraftProps {
 
 /** Opens a contact form with whatever was typed into it before the app last ended. */
 export function WithDraft({ title, draftKey, opened, children }: WithDraftProps) {
-  const { data: draft, error, refetch } = useStoredDraft<ContactDraft>(draftKey);
+  const { data: draft, error } = useStoredDraft<ContactDraft>(draftKey);
   const data = draft === undefined ? undefined : startingValues(opened, draft);
   return (
-    <RecordScreen title={title} query={{ data, error, refetch }}>
+    <RecordScreen title={title} query={{ data, error }}>
       {(defaultValues) => children({ draftKey, defaultValues })}
     </RecordScreen>
   );

@@ -93,10 +93,10 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
 
 /** The form for a new entry or an edit. It opens on its draft, if the app was ended over one. */
 export function EntryForm(props: EntryFormProps) {
-  const { data, error, refetch } = useStoredDraft<TypedEntry>(props.draftKey);
+  const { data, error } = useStoredDraft<TypedEntry>(props.draftKey);
   const stored = data === undefined ? undefined : { draft: data };
   return (
-    <RecordScreen title={props.contact.name} query={{ data: stored, error, refetch }}>
+    <RecordScreen title={props.contact.name} query={{ data: stored, error }}>
       {({ draft }) => <OpenForm {...props} draft={draft} />}
     </RecordScreen>
   );

@@ -14,15 +14,12 @@ export function NewInvoiceScreen() {
   const { shop, isPersonalOnly } = useWorkspace();
   const kind = useLocalSearchParams().kind === 'purchase' ? 'purchase' : 'sale';
   const draftKey = `invoice:${shop.id}:${kind}`;
-  const { data, error, refetch } = useStoredDraft<TypedInvoice>(draftKey);
+  const { data, error } = useStoredDraft<TypedInvoice>(draftKey);
   if (isPersonalOnly) return <NotFoundScreen />;
 
   const title = t(kind === 'sale' ? 'invoices.newSale' : 'invoices.newPurchase');
   return (
-    <RecordScreen
-      title={title}
-      query={{ data: data === null ? emptyInvoice : data, error, refetch }}
-    >
+    <RecordScreen title={title} query={{ data: data === null ? emptyInvoice : data, error }}>
       {(draft) => (
         <InvoiceForm key={draftKey} title={title} kind={kind} draftKey={draftKey} draft={draft} />
       )}
