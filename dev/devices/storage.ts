@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise';
+
 import type { Databases, KeyValueStorage } from '@/device/devices';
 import { databases as realDatabases } from '@/device/expo/databases';
 
@@ -9,7 +11,13 @@ export function failIfDiskFull(): void {
   if (isOn('diskFull')) throw new Error('Error code 13: database or disk is full');
 }
 
-/** The real SQLite, on a disk that the tray can fill. */
+async function reachDisk(sql: string): Promise<void> {
+  while (isOn('storageStalls')) await delay(50);
+  if (isOn('storageFails') && sql !== 'ROLLBACK') throw new Error('Error code 10: disk I/O error');
+  if (WRITES.test(sql)) failIfDiskFull();
+}
+
+/** The real SQLite, on a disk that the tray can fill, stall or break. */
 export const databases: Databases = {
   ...realDatabases,
   async open(name) {
@@ -17,11 +25,11 @@ export const databases: Databases = {
     return {
       ...connection,
       async query(sql, params) {
-        if (WRITES.test(sql)) failIfDiskFull();
+        await reachDisk(sql);
         return connection.query(sql, params);
       },
       async exec(sql) {
-        if (WRITES.test(sql)) failIfDiskFull();
+        await reachDisk(sql);
         return connection.exec(sql);
       },
     };

@@ -7,6 +7,8 @@ import type { PlannedNotification } from '@/device/devices';
 export const SWITCH_LABELS = {
   offline: 'Offline',
   diskFull: 'Disk full',
+  storageStalls: 'Storage stalls',
+  storageFails: 'Storage fails',
   noSmsApp: 'No SMS app',
   printerOff: 'Printer off',
   bluetoothOff: 'Bluetooth off',
