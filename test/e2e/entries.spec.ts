@@ -150,3 +150,17 @@ test('a clock that has gone back makes the form ask about its date', async ({ ap
   await expectBalance(app, 'owesYou', 50);
   await expect(app.testId('entry')).not.toContainText(app.format.digits(2010));
 });
+
+test('a back-dated entry is brought into view far up the account', async ({ app }) => {
+  const { t } = app;
+  await openCustomer(app, async (add) => {
+    for (let count = 0; count < 45; count++) await add(10);
+  });
+  await app.tap(t('terms.gaveCredit'));
+  await tapKeys(app, '7');
+  await app.row(`${t('common.date')}:`).click();
+  await app.choose(t('common.yesterday'));
+  await app.tap(t('common.save'));
+
+  await expect(app.row(app.format.money(7_00))).toBeInViewport({ ratio: 1 });
+});

@@ -121,6 +121,13 @@ test('a long account opens at its newest entry and loads older ones without a ju
   await expect(line(1305)).toBeInViewport({ ratio: 1 });
   await expect(app.toast()).toBeVisible();
 
+  await line(1290).hover();
+  await page.mouse.wheel(0, -700);
+  await line(1180).click();
+  await app.tap(t('common.delete'));
+  await app.tap(t('common.undo'));
+  await expect(line(1180)).toBeInViewport({ ratio: 1 });
+
   await app.tap(t('entries.search'));
   await app.front.getByRole('searchbox').fill('সাবান ১৪');
   await expectRunning(app, [140]);

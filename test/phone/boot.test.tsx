@@ -28,6 +28,11 @@ async function submit(label, text, button) {
   fireEvent.press(screen.getByRole('button', { name: button }));
 }
 
+async function tap(name) {
+  const [button] = await screen.findAllByRole('button', { name });
+  fireEvent.press(button);
+}
+
 beforeAll(() => {
   jest.useFakeTimers();
   configure({ asyncUtilTimeout: 10_000 });
@@ -38,7 +43,7 @@ beforeAll(() => {
 afterAll(() => rmSync(sqlite.folder, { recursive: true }));
 
 // The long time limit is for a cold cache, when Babel compiles every route during the test.
-test('the production entry starts on the Bengali sign-in screen, and opens a new shop', async () => {
+test('the production entry starts in Bengali, opens a new shop and records a credit', async () => {
   const [PhoneApp] = registerRootComponent.mock.lastCall;
   render(<PhoneApp />);
   expect(await screen.findByText('বাকিনামা')).toBeOnTheScreen();
@@ -48,4 +53,10 @@ test('the production entry starts on the Bengali sign-in screen, and opens a new
   await submit('দোকানের নাম', 'মোহন স্টোর', 'দোকান খুলুন');
 
   expect(await screen.findByText('ক্যাশ')).toBeOnTheScreen();
+
+  await tap('নতুন কাস্টমার');
+  await submit('নাম', 'রহিম', 'সেভ করুন');
+  for (const name of ['বাকি দিলাম', '৫', 'গুণ', '৩', 'সেভ করুন']) await tap(name);
+
+  expect(await screen.findByText('সেভ হয়েছে · পাবো ৳১৫.০০')).toBeOnTheScreen();
 }, 300_000);

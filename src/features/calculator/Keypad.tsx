@@ -1,11 +1,14 @@
 import type { CalculatorKey } from '@bakinama/core/calculator/calculator';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevices } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
+
+/** From this height on there is room for larger keys. */
+const TALL_SCREEN = 780;
 
 const keyNames = {
   '+': 'plus',
@@ -44,7 +47,7 @@ function KeyCap({ value, span, ...handlers }: KeyCapProps) {
     <Touchable
       aria-label={isNamed(value) ? t(`calculator.${keyNames[value]}`) : face}
       style={{ flex: span }}
-      className={`h-12 items-center justify-center rounded-small ${isMemory ? '' : ground}`}
+      className={`items-center justify-center rounded-small ${isMemory ? '' : ground}`}
       {...handlers}
     >
       {value === 'erase' ? (
@@ -71,6 +74,7 @@ interface KeypadProps<Key> {
 
 export function Keypad<Key extends CalculatorKey>({ rows, onKey }: KeypadProps<Key>) {
   const { system } = useDevices();
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const columns = Math.max(...rows.map((row) => row.length));
   function press(key: Key | 'clear') {
     system.vibrate('key');
@@ -79,7 +83,7 @@ export function Keypad<Key extends CalculatorKey>({ rows, onKey }: KeypadProps<K
   return (
     <View className="gap-1">
       {rows.map((row) => (
-        <View key={row[0]} className="flex-row gap-1">
+        <View key={row[0]} className={`flex-row gap-1 ${isTall ? 'h-16' : 'h-12'}`}>
           {row.map((key) => (
             <KeyCap
               key={key}

@@ -1,11 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { FlatList, ScrollView } from 'react-native';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
-import { List } from '@/components/ui/List';
 import type { ContactInBook } from '@/data/contacts/reads';
 import type { LedgerLine } from '@/data/entries/reads';
 import { EntryRow } from '@/features/entries/EntryRow';
@@ -13,8 +11,10 @@ import { useEntries } from '@/features/entries/queries';
 import { useWording } from '@/providers/WordingProvider';
 import { useFeedback } from '@/stores/feedback';
 
-/** So few rows are drawn from the top, which keeps them in reading order. */
-const SHORT_LIST = 5;
+/** How much shows of the row after a revealed one, as a sign that the list goes on. */
+const PEEK = 32;
+
+const Line = memo(EntryRow);
 
 interface EntryListProps {
   contact: ContactInBook;
@@ -25,41 +25,48 @@ interface LinesProps extends EntryListProps {
   loadOlder(): void;
 }
 
+/**
+ * An inverted list measures from its bottom, so an older page or a toast never moves the rows in
+ * view. FlashList cannot invert, and jumps when a page arrives above it during a scroll.
+ */
 function Lines({ contact, newestFirst, loadOlder }: LinesProps) {
-  const list = useRef<FlashListRef<LedgerLine>>(null);
-  const lines = useMemo(() => [...newestFirst].reverse(), [newestFirst]);
-  const [firstShown] = useState(lines.length > SHORT_LIST ? lines.length - 1 : undefined);
-  const [height, setHeight] = useState(0);
+  const list = useRef<FlatList<LedgerLine>>(null);
+  const isSeeking = useRef(false);
   const isFocused = useIsFocused();
-
-  // The entry that a toast tells of stays in view, also when the toast shortens the list.
   const subjectId = useFeedback(({ toast }) => toast?.subjectId);
-  const index = lines.findIndex(({ id }) => id === subjectId);
-  const toReveal = isFocused && index >= 0 ? subjectId : undefined;
-  const reveal = useEffectEvent(async () => {
-    await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    // The first scroll goes by estimated heights, and can stop short of the last row's end.
-    if (index === lines.length - 1) list.current?.scrollToEnd();
-  });
-  useEffect(() => {
-    if (toReveal) void reveal();
-  }, [toReveal, height]);
+  const index = isFocused ? newestFirst.findIndex(({ id }) => id === subjectId) : -1;
+
+  /** Brings the entry that the toast tells of into view. */
+  function reveal() {
+    isSeeking.current = false;
+    if (index === 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (index > 0) list.current?.scrollToIndex({ index, viewOffset: PEEK, animated: false });
+  }
+  const onSubject = useEffectEvent(reveal);
+  useEffect(() => onSubject(), [index, subjectId]);
+
+  /** A row that is not drawn yet is approached, and looked for again once more rows are. */
+  function seek({ averageItemLength }: { averageItemLength: number }) {
+    isSeeking.current = true;
+    list.current?.scrollToOffset({ offset: averageItemLength * index, animated: false });
+  }
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <List
-        ref={list}
-        data={lines}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <EntryRow entry={item} bookKind={contact.bookKind} />}
-        initialScrollIndex={firstShown}
-        onLoad={() => list.current?.scrollToEnd({ animated: false })}
-        maintainVisibleContentPosition={{ autoscrollToBottomThreshold: 0.1 }}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={2}
-        contentContainerStyle={{ paddingBottom: 8 }}
-      />
-    </View>
+    <FlatList
+      ref={list}
+      inverted
+      data={newestFirst}
+      renderItem={({ item }) => <Line entry={item} bookKind={contact.bookKind} />}
+      windowSize={7}
+      onEndReached={() => isFocused && loadOlder()}
+      onEndReachedThreshold={2}
+      onScrollToIndexFailed={seek}
+      onLayout={reveal}
+      onContentSizeChange={() => isSeeking.current && reveal()}
+      keyboardShouldPersistTaps="handled"
+      className="flex-1"
+      contentContainerClassName="grow justify-end px-5 pt-2"
+    />
   );
 }
 

@@ -41,7 +41,7 @@ export function AmountBox({ control, name, isActive, button, ...input }: AmountB
         className={`flex-row items-center rounded-control border-2 bg-card pl-3 ${error ? 'border-red' : border}`}
       >
         <View className="flex-1">
-          <View className="min-h-8 flex-row flex-wrap content-end items-center gap-x-2">
+          <View className="min-h-8 flex-row flex-wrap items-center gap-x-2 pt-1">
             <Text size="small" tone="muted">
               {input.label}
             </Text>

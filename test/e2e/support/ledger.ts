@@ -43,7 +43,7 @@ export function expectBalance(app, term, taka) {
 
 export function expectRunning(app, takas) {
   const amounts = takas.map((taka) => app.format.money(Math.round(taka * 100)));
-  // A list reuses its rows, so only their places on the screen tell their order.
+  // The list is drawn from its bottom, so the rows are read by their places on the screen.
   const fromTheTop = (cells) =>
     cells
       .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
