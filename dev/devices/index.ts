@@ -2,6 +2,7 @@ import type { Devices } from '@/device/devices';
 import { crypto } from '@/device/expo/crypto';
 
 import { receive, setSwitch, trayStore } from '../tray/store';
+import { routeBackButton } from './back-button';
 import { camera } from './camera';
 import { messenger } from './messenger';
 import { network } from './network';
@@ -16,6 +17,7 @@ import { databases, preferences, secrets } from './storage';
 export function createDevDevices(): Devices {
   Object.assign(window, { devTray: { ...trayStore, setSwitch, dropAlarms, tapNotification } });
   runAlarms();
+  routeBackButton();
   return {
     network,
     databases,

@@ -91,3 +91,29 @@ test('income and expenses are added, edited and deleted between the day’s bala
   await shows('cash-closing', 1000);
   await app.look('cash-month');
 });
+
+test('the Back button closes a sheet first, then asks before a typed form is left', async ({
+  app,
+}) => {
+  const { t, page } = app;
+  const browser = await page.context().newCDPSession(page);
+  // Playwright's own goBack waits for a navigation, which the app may refuse.
+  async function pressBack() {
+    const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+  await app.startFresh();
+  await app.tab(t('common.tabCashbook'));
+  await app.tap(t('cash.in'));
+  await app.fill(t('common.amount'), '500');
+  await app.tap(t('calculator.title'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await pressBack();
+  await app.field(t('common.amount')).click();
+  await pressBack();
+  await app.tap(t('common.discard'));
+
+  await expect(app.testId('cash-in')).toHaveText(app.format.money(0));
+  await expect(page).toHaveURL(/cashbook$/);
+});
