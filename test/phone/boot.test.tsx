@@ -3,8 +3,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 
 import { defaultSettings } from '@bakinama/core/records';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+
+import { createWording } from '@/i18n/wording';
 
 import '../../index';
 import { sqlite } from '../device/sqlite-in-node';
@@ -14,6 +17,29 @@ const replies = {
   '/auth/otp/request': { expiresInSeconds: 300, retryAfterSeconds: 0 },
   '/auth/otp/verify': { accessToken: 'access', refreshToken: 'refresh', invoiceMark: '', user },
   '/sync/pull': { changes: {}, until: 0, hasMore: false, serverTime: Date.now() },
+};
+
+const { t } = createWording(defaultSettings);
+
+/** Something that each screen shows once it has read its data. */
+const landmarks = {
+  '/dues': 'dues.emptyTitle',
+  '/cashbook': 'cash.closing',
+  '/cash/new': 'cash.ownCategory',
+  '/stock': 'stock.empty',
+  '/products/new': 'stock.openingStock',
+  '/invoices': 'invoices.empty',
+  '/invoices/new?kind=sale': 'invoices.addProduct',
+  '/reports': 'reports.costOfGoods',
+  '/records': 'documents.makePdf',
+  '/more': 'more.languageAndDigits',
+  '/shops': 'shops.isOpen',
+  '/books': 'books.add',
+  '/backup': 'backup.syncNow',
+  '/settings/reminders': 'reminders.sendTest',
+  '/settings/sms-template': 'messages.preview',
+  '/settings/printer': 'printer.title',
+  '/settings/delete-account': 'account.deleteForever',
 };
 
 async function serverOfNewAccount(url) {
@@ -33,6 +59,12 @@ async function tap(name) {
   fireEvent.press(button);
 }
 
+/** Text outside a Text shows in a browser, and is an error on a phone. */
+function strayText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(strayText);
+}
+
 beforeAll(() => {
   jest.useFakeTimers();
   configure({ asyncUtilTimeout: 10_000 });
@@ -43,7 +75,7 @@ beforeAll(() => {
 afterAll(() => rmSync(sqlite.folder, { recursive: true }));
 
 // The long time limit is for a cold cache, when Babel compiles every route during the test.
-test('the production entry starts in Bengali, opens a new shop and records a credit', async () => {
+test('the production entry starts in Bengali, records a credit and shows every main screen', async () => {
   const [PhoneApp] = registerRootComponent.mock.lastCall;
   render(<PhoneApp />);
   expect(await screen.findByText('বাকিনামা')).toBeOnTheScreen();
@@ -59,4 +91,10 @@ test('the production entry starts in Bengali, opens a new shop and records a cre
   for (const name of ['বাকি দিলাম', '৫', 'গুণ', '৩', 'সেভ করুন']) await tap(name);
 
   expect(await screen.findByText('সেভ হয়েছে · পাবো ৳১৫.০০')).toBeOnTheScreen();
+
+  for (const [path, key] of Object.entries(landmarks)) {
+    act(() => router.navigate(path));
+    expect(await screen.findAllByText(t(key))).not.toHaveLength(0);
+    expect(strayText({ children: [screen.toJSON()].flat() })).toEqual([]);
+  }
 }, 300_000);
