@@ -16,6 +16,7 @@ import {
 } from '@/data/contacts/writes';
 import { addEntry } from '@/data/entries/writes';
 import { pendingOps } from '@/data/schema/local';
+import { soughtContact } from '@/features/contacts/contact-form';
 
 import { openBook, readAll } from './contact-support';
 
@@ -195,4 +196,12 @@ test('a repeat is the same number, or the same name in either script', async () 
   for (const other of ['সেলিম', 'সালমা', 'দোকান ২', '李娜']) {
     expect(await repeats('name', other)).toEqual([]);
   }
+});
+
+test.each([
+  ['রহিম ২', 'name'],
+  ['০১৭১২-৩৪৫৬৭৮', 'phone'],
+  ['0171234', 'phone'],
+])('a search for %s that finds nobody starts the new contact’s %s', (typed, field) => {
+  expect(soughtContact(typed)).toMatchObject({ name: '', phone: '', [field]: typed });
 });

@@ -71,6 +71,34 @@ test('a paper book moves over, past mistakes and namesakes @tour', async ({ app 
   await expect(app.field(t('common.name'))).toHaveValue('');
 });
 
+test('suppliers added in a row are owed, and stay suppliers through a kill', async ({ app }) => {
+  const { t, format } = app;
+  await app.startFresh();
+  await app.tap(t('contacts.addCustomer'));
+  await app.choose(t('contacts.supplier'));
+  await app.fill(t('common.name'), 'মদিনা ট্রেডার্স');
+  await app.fill(t('contacts.opening'), '3000');
+  await app.tap(t('contacts.saveAndNext'));
+  await expect(app.toast()).toContainText(`${t('terms.youOwe')} ${format.money(3000_00)}`);
+
+  await app.tap(t('contacts.saveAndNext'));
+  await app.fill(t('contacts.opening'), '500');
+  await expect(app.text(t('problems.nameBlank'))).toHaveCount(0);
+  await app.fill(t('common.name'), 'হক ভাণ্ডার');
+  await photoButton(app, 'contacts.addPhoto').click();
+  await app.row(t('contacts.takePhoto')).click();
+  await photoButton(app, 'contacts.changePhoto').waitFor();
+
+  await app.open('/contacts/new');
+  await expect(app.choice(t('contacts.supplier'))).toBeChecked();
+  await app.tap(t('contacts.saveAndNext'));
+  await expect(app.field(t('common.name'))).toHaveValue('');
+  await app.back();
+  await expect(app.testId('payable')).toHaveText(format.money(3500_00));
+  await app.tap(t('contacts.addCustomer'));
+  await expect(app.choice(t('contacts.customer'))).toBeChecked();
+});
+
 test('refusals, a full disk and a kill lose nothing that was typed', async ({ app }) => {
   const { t, page, format } = app;
   const [name, phone] = [app.field(t('common.name')), app.field(t('common.phone'))];

@@ -5,6 +5,7 @@ import { act } from '@/data/store/action';
 import { addShop } from '../support/shop';
 import { expect, test } from './support/app';
 import { addPeople, addPerson, expectRows, LONG_NAME } from './support/contacts';
+import { setSwitch } from './support/tray';
 
 const people = [
   { name: 'রহিম মিয়া', address: 'উত্তর পাড়া', phone: '+8801712345678', taka: 1250 },
@@ -99,35 +100,25 @@ test('the list sorts, filters and adds up, book by book @tour', async ({ app }) 
   await expect(app.text(t('ledger.noCustomers'))).toBeVisible();
 });
 
-/** Runs in the page. Reads of contacts wait until `releaseReads`, and then fail until `mendReads`. */
-function holdContactReads() {
-  const { postMessage } = Worker.prototype;
-  const released = new Promise((resolve) => (window.releaseReads = resolve));
-  window.mendReads = () => (Worker.prototype.postMessage = postMessage);
-  Worker.prototype.postMessage = async function (message) {
-    if (message.data?.source?.includes('json_array')) {
-      await released;
-      message.data.source = 'SELECT missing';
-    }
-    postMessage.call(this, message);
-  };
-}
-
 test('a list that is slow shows that it loads, and one that fails can be tried again @tour', async ({
   app,
 }) => {
   const { t, page } = app;
-  await page.addInitScript(holdContactReads);
   await app.startWith((shop) => addPerson(shop, people[0]));
+  await app.open('/more');
+  await page.getByRole('tablist').waitFor();
+  await setSwitch(page, 'storageStalls');
+  await app.tab(t('common.tabLedger'));
   await expect(app.front.getByRole('progressbar')).toBeVisible();
   await expect(app.text(t('ledger.noCustomers'))).toHaveCount(0);
   await app.look('home-loading');
 
-  await page.evaluate(() => window.releaseReads());
+  await setSwitch(page, 'storageFails');
+  await setSwitch(page, 'storageStalls', false);
   await expect(app.text(t('common.readFailed'))).toBeVisible();
   await app.look('home-error');
 
-  await page.evaluate(() => void window.mendReads());
+  await setSwitch(page, 'storageFails', false);
   await app.tap(t('common.tryAgain'));
   await expectRows(app, ['রহিম']);
 });

@@ -34,13 +34,13 @@ export function readPhone(typed: string): Reading<string> {
 }
 
 /** Reads a Bangladeshi mobile number (013–019), the only kind that can sign in. */
-export function readMobile(typed: string): Reading<string> {
+function readMobile(typed: string): Reading<string> {
   const reading = readPhone(typed);
   if ('problem' in reading || /^\+8801[3-9]\d{8}$/.test(reading.value)) return reading;
   return { problem: 'phoneNotMobile' };
 }
 
-export function readCode(typed: string): Reading<string> {
+function readCode(typed: string): Reading<string> {
   const code = withoutSeparators(typed);
   return code.length === CODE_LENGTH && /^\d+$/.test(code)
     ? { value: code }

@@ -23,7 +23,7 @@ import { isArchived, isListed } from './conditions';
 export const contactSorts = ['recent', 'name', 'balance'] as const;
 export const contactFilters = ['all', 'owesMe', 'iOwe', 'overdue', 'archived'] as const;
 
-export type ContactSort = (typeof contactSorts)[number];
+type ContactSort = (typeof contactSorts)[number];
 export type ContactFilter = (typeof contactFilters)[number];
 
 export interface ContactListing {

@@ -8,12 +8,12 @@ import { readContact } from './reads';
 
 type ContactFields = Omit<NewRecord<'Contact'>, 'id' | 'archived' | 'deleted'>;
 
-export interface NewContact extends ContactFields {
+interface NewContact extends ContactFields {
   /** What was owed before the book began. Negative if the owner owed it. */
   openingPaisa?: number;
 }
 
-export type ContactPatch = Partial<Omit<ContactFields, 'bookId'>>;
+type ContactPatch = Partial<Omit<ContactFields, 'bookId'>>;
 
 export function addContact(
   store: Store,

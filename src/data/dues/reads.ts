@@ -29,7 +29,7 @@ export function readDueTotals(db: Db, today: Day): Promise<DueTotal[]> {
     .orderBy(bookId, side);
 }
 
-export interface DueRound {
+interface DueRound {
   bookId: string;
   today: Day;
   sides: readonly DueSide[];

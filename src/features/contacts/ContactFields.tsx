@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { PickerField } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import { Choices } from '@/components/ui/Choices';
+import { PayDateSheet } from '@/features/dues/PayDateSheet';
+import { PhotoButton } from '@/features/photos/PhotoButton';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
-import { PayDateSheet } from '../dues/PayDateSheet';
-import { PhotoButton } from '../photos/PhotoButton';
 import { IdentityFields, type IdentityFieldsProps } from './IdentityFields';
 import { PhoneBookImport } from './PhoneBookImport';
 

@@ -6,21 +6,28 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import type { ContactInBook } from '@/data/contacts/reads';
 import { updateContact } from '@/data/contacts/writes';
+import { DraftScreen } from '@/features/shell/DraftScreen';
+import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWording } from '@/providers/WordingProvider';
 import { showToast } from '@/stores/feedback';
 
-import { RecordScreen } from '../shell/RecordScreen';
-import { patchOf, typedContact } from './contact-form';
+import { editedValues, patchOf, typedContact, type ContactDraft } from './contact-form';
 import { ContactFields } from './ContactFields';
 import { useContact } from './queries';
 import { useContactForm } from './use-contact-form';
 import { useContactRemoval } from './use-contact-removal';
-import { WithDraft, type FormStart } from './WithDraft';
 
-function EditContactForm({ contact, ...start }: FormStart & { contact: ContactInBook }) {
-  const { t } = useWording();
-  const { form, keeper, allowLeaving } = useContactForm(start);
+interface EditContactFormProps {
+  contact: ContactInBook;
+  draftKey: string;
+  draft: ContactDraft | null;
+}
+
+function EditContactForm({ contact, draftKey, draft }: EditContactFormProps) {
+  const { t, format } = useWording();
+  const start = editedValues(typedContact(contact, format), draft);
+  const { form, keeper, allowLeaving } = useContactForm(draftKey, start);
   const removals = useContactRemoval(contact, () => {
     allowLeaving();
     return keeper.discard();
@@ -55,15 +62,16 @@ function EditContactForm({ contact, ...start }: FormStart & { contact: ContactIn
 }
 
 export function EditContactScreen() {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const title = t('contacts.editTitle');
+  const draftKey = `contact:${id}`;
   return (
     <RecordScreen title={title} query={useContact(id)}>
       {(contact) => (
-        <WithDraft title={title} draftKey={`contact:${id}`} opened={typedContact(contact, format)}>
-          {(start) => <EditContactForm contact={contact} {...start} />}
-        </WithDraft>
+        <DraftScreen<ContactDraft> title={title} draftKey={draftKey}>
+          {(draft) => <EditContactForm contact={contact} draftKey={draftKey} draft={draft} />}
+        </DraftScreen>
       )}
     </RecordScreen>
   );

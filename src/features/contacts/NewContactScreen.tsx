@@ -1,59 +1,41 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { Choices } from '@/components/ui/Choices';
 import { addContact } from '@/data/contacts/writes';
 import type { Book } from '@/data/schema/shops';
+import { DraftScreen } from '@/features/shell/DraftScreen';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { showToast } from '@/stores/feedback';
 
-import { AmountField } from '../calculator/AmountField';
 import {
   addLabelKey,
   blankContact,
   newContactOf,
+  newValues,
+  openingSideOf,
   soughtContact,
-  startingValues,
-  type ContactForm,
+  type ContactDraft,
 } from './contact-form';
 import { ContactFields } from './ContactFields';
+import { OpeningFields } from './OpeningFields';
 import { useContactForm } from './use-contact-form';
-import { WithDraft, type FormStart } from './WithDraft';
 
-function OpeningFields({ form: { control }, book }: { form: ContactForm; book: Book }) {
-  const { t } = useWording();
-  const { value, onChange } = useController({ control, name: 'openingSide' }).field;
-  const sides = (['owesYou', 'youOwe'] as const).map((side) => ({
-    value: side,
-    label: t(`terms.${side}`),
-  }));
-  return (
-    <View className="gap-1">
-      <AmountField
-        control={control}
-        name="opening"
-        label={t(book.kind === 'personal' ? 'contacts.openingLoan' : 'contacts.opening')}
-        placeholder={t('common.optional')}
-      />
-      <Choices
-        label={t('contacts.openingSide')}
-        options={sides}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
-  );
+interface NewContactFormProps {
+  book: Book;
+  draftKey: string;
+  start: ContactDraft;
 }
 
-function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
+function NewContactForm({ book, draftKey, start }: NewContactFormProps) {
   const { t, format } = useWording();
-  const { form, keeper, allowLeaving } = useContactForm(start);
+  const { form, keeper, hasChanges, allowLeaving } = useContactForm(draftKey, start);
   const role = useWatch({ control: form.control, name: 'role' });
+  const [hasAdded, setHasAdded] = useState(false);
 
   const [save] = useSubmit(form, async (values, stay?: () => void) => {
     const id = await addContact(keeper.store, newContactOf(values, book.id));
@@ -62,23 +44,26 @@ function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
       return router.replace(`/contacts/${id}`);
     }
 
-    const { name, opening, openingSide } = values;
+    const balance = `${t(`terms.${openingSideOf(values)}`)} ${format.money(values.opening)}`;
     showToast({
       kind: 'success',
-      message: t('contacts.added', { name }),
-      detail: opening > 0 ? `${t(`terms.${openingSide}`)} ${format.money(opening)}` : undefined,
+      message: t('contacts.added', { name: values.name }),
+      detail: values.opening > 0 ? balance : undefined,
     });
     stay();
     return 'stay';
   });
 
   async function saveAndAddNext() {
+    // The second half of a double tap would fault the blank form that the first half left.
+    if (hasAdded && !hasChanges) return form.setFocus('name');
     let isSaved = false;
     await save(() => (isSaved = true));
     if (!isSaved) return;
     // Reset during its submit, the form would count as submitted and fault each first keystroke.
-    form.reset(startingValues({ ...blankContact, role }, null), { keepFieldsRef: true });
+    form.reset(newValues({ ...blankContact, role }), { keepFieldsRef: true });
     form.setFocus('name');
+    setHasAdded(true);
   }
 
   return (
@@ -103,7 +88,7 @@ function NewContactForm({ book, ...start }: FormStart & { book: Book }) {
         nextField="opening"
         keepDraft={keeper.keepNow}
       >
-        <OpeningFields form={form} book={book} />
+        <OpeningFields control={form.control} bookKind={book.kind} />
       </ContactFields>
     </Screen>
   );
@@ -114,13 +99,13 @@ export function NewContactScreen() {
   const { t } = useWording();
   const { book } = useWorkspace();
   const { sought = '' } = useLocalSearchParams<{ sought?: string }>();
+  const draftKey = `newContact:${book.id}:${sought}`;
+  const opened = soughtContact(String(sought));
   return (
-    <WithDraft
-      title={t(addLabelKey(book.kind))}
-      draftKey={`newContact:${book.id}:${sought}`}
-      opened={soughtContact(String(sought))}
-    >
-      {(start) => <NewContactForm book={book} {...start} />}
-    </WithDraft>
+    <DraftScreen<ContactDraft> title={t(addLabelKey(book.kind))} draftKey={draftKey}>
+      {(draft) => (
+        <NewContactForm book={book} draftKey={draftKey} start={newValues(opened, draft)} />
+      )}
+    </DraftScreen>
   );
 }

@@ -15,7 +15,7 @@ import {
   changedFields,
   contactForm,
   newContactOf,
-  startingValues,
+  newValues,
   type TypedContact,
 } from './contact-form';
 import { IdentityFields } from './IdentityFields';
@@ -37,7 +37,7 @@ export function QuickContactSheet({ bookId, opened, onChoose, onClose }: QuickCo
   const askToDiscard = useAskToDiscard();
   const form = useForm({
     resolver: zodResolver(contactForm),
-    defaultValues: startingValues(opened, null),
+    defaultValues: newValues(opened),
   });
 
   const [save] = useSubmit(form, async (values) => {

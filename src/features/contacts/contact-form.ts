@@ -1,13 +1,16 @@
 import type { Formatter } from '@bakinama/core/format';
 import { addressInput, nameInput, noteInput } from '@bakinama/core/input/fields';
 import { optionalAmountInput } from '@bakinama/core/input/numbers';
-import { optionalPhoneInput, readPhone } from '@bakinama/core/input/phone';
+import { optionalPhoneInput } from '@bakinama/core/input/phone';
 import { contactRoles, type BookKind, type ContactRole } from '@bakinama/core/records';
+import { phonePart } from '@bakinama/core/search';
 import { pick } from 'es-toolkit/object';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Contact } from '@/data/schema/ledger';
+
+export const openingSides = ['owesYou', 'youOwe'] as const;
 
 const fields = z.object({
   name: nameInput,
@@ -18,7 +21,8 @@ const fields = z.object({
   note: noteInput,
   nextPayDate: z.iso.date().nullable(),
   opening: optionalAmountInput,
-  openingSide: z.enum(['owesYou', 'youOwe']),
+  /** Null until the user chooses. */
+  openingSide: z.enum(openingSides).nullable(),
 });
 
 export type TypedContact = z.input<typeof fields>;
@@ -27,7 +31,7 @@ export type TypedContact = z.input<typeof fields>;
 export const contactForm = fields.extend({ opened: z.custom<TypedContact>() });
 
 export type ContactDraft = z.input<typeof contactForm>;
-export type ContactValues = z.output<typeof contactForm>;
+type ContactValues = z.output<typeof contactForm>;
 export type ContactForm = UseFormReturn<ContactDraft, unknown, ContactValues>;
 
 export const blankContact: TypedContact = {
@@ -39,12 +43,12 @@ export const blankContact: TypedContact = {
   note: '',
   nextPayDate: null,
   opening: '',
-  openingSide: 'owesYou',
+  openingSide: null,
 };
 
 /** A new contact that starts with what a search did not find. */
 export function soughtContact(typed: string): TypedContact {
-  return { ...blankContact, ['value' in readPhone(typed) ? 'phone' : 'name']: typed };
+  return { ...blankContact, [phonePart(typed) === null ? 'name' : 'phone']: typed };
 }
 
 export function typedContact(contact: Contact, format: Formatter): TypedContact {
@@ -63,14 +67,24 @@ export function changedFields(draft: ContactDraft) {
 }
 
 /** Lays a draft's changes over the contact as it is now, which a pull may have changed since. */
-export function startingValues(opened: TypedContact, draft: ContactDraft | null): ContactDraft {
+export function editedValues(opened: TypedContact, draft: ContactDraft | null): ContactDraft {
   return { ...opened, ...(draft && pick(draft, changedFields(draft))), opened };
+}
+
+/** A new contact's draft counts whole: it may have opened with the role of the one before. */
+export function newValues(opened: TypedContact, draft: ContactDraft | null = null): ContactDraft {
+  return draft && changedFields(draft).length > 0 ? draft : { ...opened, opened };
+}
+
+/** Unless the user says otherwise, a customer owes and a supplier is owed. */
+export function openingSideOf({ role, openingSide }: Pick<TypedContact, 'role' | 'openingSide'>) {
+  return openingSide ?? (role === 'supplier' ? 'youOwe' : 'owesYou');
 }
 
 const details = ['name', 'role', 'phone', 'photoUrl', 'address', 'note', 'nextPayDate'] as const;
 
 export function newContactOf(values: ContactValues, bookId: string) {
-  const openingPaisa = values.openingSide === 'owesYou' ? values.opening : -values.opening;
+  const openingPaisa = openingSideOf(values) === 'owesYou' ? values.opening : -values.opening;
   return { ...pick(values, details), bookId, openingPaisa };
 }
 

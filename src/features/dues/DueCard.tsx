@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAreRemindersOff } from '@/features/reminders/permission';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { useAreRemindersOff } from '../reminders/permission';
 import { dueTitleKey } from './due-title';
 import { useDueTotals, useHasDatedDues } from './queries';
 

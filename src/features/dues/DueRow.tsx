@@ -8,14 +8,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { sideOf } from '@/data/dues/due';
 import type { Contact } from '@/data/schema/ledger';
 import { canRemind } from '@/documents/messages/reminder';
+import { ContactRow } from '@/features/contacts/ContactRow';
+import { entryTone } from '@/features/entries/kinds';
+import { useReminder } from '@/features/messages/use-messages';
 import { useTask } from '@/hooks/use-task';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useDevices, useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { ContactRow } from '../contacts/ContactRow';
-import { entryTone } from '../entries/kinds';
-import { useReminder } from '../messages/use-messages';
 import { PayDateBadge } from './PayDateBadge';
 
 const settlingEntries = {

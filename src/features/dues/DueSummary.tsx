@@ -1,5 +1,5 @@
-import { Panel } from '@/components/ui/Panel';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { Panel } from '@/components/ui/Panel';
 import type { DueTotal } from '@/data/dues/reads';
 import { useWording } from '@/providers/WordingProvider';
 

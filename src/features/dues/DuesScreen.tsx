@@ -8,10 +8,10 @@ import { Choices } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { dueSides, sideOf, type DueSide } from '@/data/dues/due';
+import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { PermissionBanner } from '../reminders/PermissionBanner';
 import { dueTitleKey } from './due-title';
 import { DueRow } from './DueRow';
 import { DueSummary } from './DueSummary';

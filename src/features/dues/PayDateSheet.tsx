@@ -7,11 +7,10 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { Calendar } from '@/components/forms/Calendar';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
+import { useAskPermission } from '@/features/reminders/permission';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
-
-import { useAskPermission } from '../reminders/permission';
 
 interface PayDateSheetProps {
   value: Day | null;

@@ -7,13 +7,12 @@ import { Panel } from '@/components/ui/Panel';
 import { Text, type TextProps } from '@/components/ui/Text';
 import type { BookBalances } from '@/data/contacts/totals';
 import type { Book } from '@/data/schema/shops';
+import { DuesListSheet } from '@/features/documents/DuesListSheet';
+import { TotalsSheet } from '@/features/entries/TotalsSheet';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 import { toggleAmounts, usePreferences } from '@/stores/preferences';
-
-import { DuesListSheet } from '../documents/DuesListSheet';
-import { TotalsSheet } from '../entries/TotalsSheet';
 
 interface BalancePanelProps {
   book: Book;

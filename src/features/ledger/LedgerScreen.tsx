@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { useReopenInterruptedForm } from '@/features/photos/interrupted-form';
+import { TabScreen } from '@/features/shell/TabScreen';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { useReopenInterruptedForm } from '../photos/interrupted-form';
-import { TabScreen } from '../shell/TabScreen';
 import { addButton } from './add-button';
 import { BookSelector } from './BookSelector';
 import { LedgerList } from './LedgerList';

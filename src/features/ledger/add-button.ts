@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 
 import type { ButtonProps } from '@/components/ui/Button';
-
-import { addLabelKey } from '../contacts/contact-form';
+import { addLabelKey } from '@/features/contacts/contact-form';
 
 /** The button that opens Add contact, starting from what a search did not find if that is given. */
 export function addButton(t: TFunction, bookKind: BookKind, sought?: string): ButtonProps {

@@ -1,7 +1,8 @@
 import { tidy } from '@bakinama/core/text';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useBackButton } from '@/features/shell/use-back-button';
 
 /** A pause in typing. All reads share one queue, so a scan of entries would hold up the next key. */
 const SETTLE_MS = 300;
@@ -12,24 +13,17 @@ export function useSearch() {
   const [settled, setSettled] = useState('');
   const isOpen = text !== null;
   const typed = tidy(text ?? '');
-  const takesBackButton = useIsFocused() && isOpen && Platform.OS === 'android';
 
   function close() {
     Keyboard.dismiss();
     setText(null);
-    return true;
   }
+  useBackButton(isOpen, close);
 
   useEffect(() => {
     const timer = setTimeout(() => setSettled(typed), typed ? SETTLE_MS : 0);
     return () => clearTimeout(timer);
   }, [typed]);
-
-  useEffect(() => {
-    if (!takesBackButton) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', close);
-    return () => subscription.remove();
-  }, [takesBackButton]);
 
   return {
     isOpen,

@@ -139,12 +139,7 @@ export function TemplateScreen() {
           className="flex-row flex-wrap gap-x-2"
         >
           {placeholders.map((name) => (
-            <Chip
-              key={name}
-
-              label={t(`messages.${name}`)}
-              onPress={() => insert(name)}
-            />
+            <Chip key={name} label={t(`messages.${name}`)} onPress={() => insert(name)} />
           ))}
         </View>
       </Field>
