@@ -5,7 +5,7 @@ import { tidy } from '../text';
 import { evaluate, isSum } from './evaluate';
 import { round, type Fraction } from './fraction';
 
-export interface WorkedAmount {
+interface WorkedAmount {
   paisa: number;
   /** The text was a sum, so its result needs showing. */
   isSum: boolean;
