@@ -92,8 +92,8 @@ test('"Paid now" is one action, and Undo takes back both entries and the cleared
   expect(await balances()).toEqual([500_00, 300_00]);
   expect((await opsOfLastAction()).map(({ table }) => table)).toEqual([
     'LedgerEntry',
-    'Contact',
     'LedgerEntry',
+    'Contact',
   ]);
 
   await undoEntry(store, saved);
@@ -119,6 +119,38 @@ test.each([
   await add(...entry);
 
   expect((await contact()).nextPayDate).toBe(expected);
+});
+
+test.each([
+  ['beyond the whole debt clears the date', 480, 600, null],
+  ['in full leaves an advance’s date alone', -10, 20, '2027-01-20'],
+])('"Paid now" %s, and after Undo the date is as it was', async (_, owed, paid, expected) => {
+  await add(owed);
+  await updateContact(store, contactId, { nextPayDate: '2027-01-20' });
+  const credit = { contactId, type: 'credit', purpose: 'regular', amountPaisa: 20_00 };
+
+  const saved = await addEntry(
+    store,
+    { ...credit, date: clock.now, day: '2027-01-15' },
+    paid * 100,
+  );
+  expect((await contact()).nextPayDate).toBe(expected);
+
+  await undoEntry(store, saved);
+  expect((await contact()).nextPayDate).toBe('2027-01-20');
+});
+
+test('an edit cannot make a write-off forgive more than is owed', async () => {
+  await add(500);
+  await add(-300, { purpose: 'writeOff' });
+  const { format } = createWording({ language: 'bn', digitStyle: 'bn' });
+  const typed = typedEntry((await lines())[1], format);
+  const accepts = (owed, change) =>
+    entrySchema('2027-01-15', owed * 100).safeParse({ ...typed, ...change }).success;
+
+  expect(accepts(500, { amount: '500' })).toBe(true);
+  expect(accepts(500, { amount: '3000' })).toBe(false);
+  expect(accepts(0, { note: 'পরে পুরোটাই দিয়েছে' })).toBe(true);
 });
 
 test('history holds each real change with its earlier values, even if the clock goes back', async () => {

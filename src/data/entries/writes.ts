@@ -1,60 +1,72 @@
 import { dayOf, type Day } from '@bakinama/core/days';
 import { signedPaisa } from '@bakinama/core/money';
 import type { EntryValues, NewRecord } from '@bakinama/core/records';
+import { sumBy } from 'es-toolkit/math';
 
 import type { EntryEdit } from '../schema/ledger';
 import { act, type Action } from '../store/action';
 import { loadRows } from '../store/rows';
 import type { Db, Store } from '../store/store';
-import { isLoan, oppositeType } from './kinds';
+import { isLoan, oppositeType, type EntryKind } from './kinds';
 import { readAccount } from './reads';
 
 export type NewEntry = Omit<NewRecord<'LedgerEntry'>, 'id' | 'bookId' | 'deleted'>;
 export type EntryPatch = Partial<Omit<EntryValues, 'deleted'>>;
 
-interface PostedEntry {
+export interface SavedEntry {
   id: string;
   contactId: string;
-  /** The contact's balance once it is saved. */
+  /** The entry, then the one that holds the part which was paid at once, if any. */
+  entries: (NewEntry & { id: string })[];
+  /** The contact's balance once they are saved. */
   balancePaisa: number;
-  /** The payment date that the entry cleared, if it did. */
+  /** The payment date that they cleared, if they did. */
   clearedPayDate: Day | null;
 }
 
-export interface SavedEntry extends PostedEntry {
-  /** The entry, then the one that holds the part which was paid at once, if any. */
-  entries: (NewEntry & { id: string })[];
+/** A settled debt's date would make a new loan overdue at once, or an overpayment fall due. */
+function outdates(turning: EntryKind, payDate: Day, today: Day): boolean {
+  return isLoan(turning) ? payDate < today : turning.purpose !== 'opening';
 }
 
-/** Adds an entry to its contact's book, as part of a larger action. */
-export async function postEntry(action: Action, entry: NewEntry): Promise<PostedEntry> {
+/** Adds an entry, and the part of it that was paid at once, as part of a larger action. */
+export async function postEntry(
+  action: Action,
+  entry: NewEntry,
+  paidNowPaisa = 0,
+): Promise<SavedEntry> {
   const { contactId } = entry;
   const { bookId, balancePaisa: before, nextPayDate } = await readAccount(action.tx, contactId);
-  const id = await action.create('LedgerEntry', { ...entry, bookId, deleted: false });
-  const balancePaisa = before + signedPaisa(entry);
+  async function create(row: NewEntry) {
+    return { ...row, id: await action.create('LedgerEntry', { ...row, bookId, deleted: false }) };
+  }
 
-  // A settled debt's date would make a new loan overdue at once, or an overpayment fall due.
-  const turns = balancePaisa !== 0 && Math.sign(balancePaisa) !== Math.sign(before);
-  const clears =
-    turns &&
-    nextPayDate !== null &&
-    (isLoan(entry) ? nextPayDate < dayOf(action.createdAt) : entry.purpose !== 'opening');
+  const main = await create(entry);
+  const paid = {
+    type: oppositeType(entry.type),
+    amountPaisa: paidNowPaisa,
+    note: null,
+    photoUrl: null,
+  };
+  const entries = paidNowPaisa === 0 ? [main] : [main, await create({ ...entry, ...paid })];
+  const balancePaisa = before + sumBy(entries, signedPaisa);
+
+  const side = Math.sign(balancePaisa);
+  const turning =
+    side !== Math.sign(before) && entries.find((row) => Math.sign(signedPaisa(row)) === side);
+  const clears = turning && nextPayDate && outdates(turning, nextPayDate, dayOf(action.createdAt));
   if (clears) await action.update('Contact', contactId, { nextPayDate: null });
-  return { id, contactId, balancePaisa, clearedPayDate: clears ? nextPayDate : null };
+  return {
+    id: main.id,
+    contactId,
+    entries,
+    balancePaisa,
+    clearedPayDate: clears ? nextPayDate : null,
+  };
 }
 
-/** Saves an entry and, in the same action, the part of it that was paid at once. */
 export function addEntry(store: Store, entry: NewEntry, paidNowPaisa = 0): Promise<SavedEntry> {
-  return act(store, async (action) => {
-    const posted = await postEntry(action, entry);
-    const entries = [{ ...entry, id: posted.id }];
-    if (paidNowPaisa === 0) return { ...posted, entries };
-
-    const type = oppositeType(entry.type);
-    const paid = { ...entry, type, amountPaisa: paidNowPaisa, note: null, photoUrl: null };
-    const { id, balancePaisa } = await postEntry(action, paid);
-    return { ...posted, balancePaisa, entries: [...entries, { ...paid, id }] };
-  });
+  return act(store, (action) => postEntry(action, entry, paidNowPaisa));
 }
 
 async function loadEntry(db: Db, id: string) {

@@ -30,7 +30,10 @@ export function entrySchema(today: Day, balancePaisa: number) {
     })
     .refine(
       ({ type, purpose, amount, original }) =>
-        purpose !== 'writeOff' || original !== null || amount <= outstandingFor(type, balancePaisa),
+        purpose !== 'writeOff' ||
+        amount <= outstandingFor(type, balancePaisa) ||
+        // Later entries may have left less owing than was forgiven, and that can still be edited.
+        (type === original?.type && amount <= original.amountPaisa),
       { path: ['amount'], message: messageKey('entries.overBalance') },
     );
 }
