@@ -91,6 +91,7 @@ test.each([
   ['1.234/-', 'amountDecimals'],
   ['1.2.3', 'manyPoints'],
   ['1e3', 'notANumber'],
+  ['৳-৫', 'negative'],
   ['1000000000', 'amountTooLarge'],
   ['999999999+0.01', 'amountTooLarge'],
 ])('the keypad’s box refuses "%s" as %s', (typed, problem) => {

@@ -38,6 +38,9 @@ describe('a reminder', () => {
     ],
     ['{amount}\nDate: {date}\nReally, {date}\n{shop}', '1,250.50\nPlease pay soon.\nমা স্টোর'],
     ['Due {amount}', 'Due 1,250.50'],
+    ['Due {amount}.Pay by {date}. bKash 0171', 'Due 1,250.50.Please pay soon. bKash 0171'],
+    ['Due {amount}. Pay by {date}.bKash 0171', 'Due 1,250.50. Please pay soon.bKash 0171'],
+    ['Due {amount}| Pay by {date}| bKash 0171', 'Due 1,250.50| Please pay soon. bKash 0171'],
     ['Pay {amount} by {date}', 'মা স্টোর: your due balance is ৳1,250.50. Please pay soon.'],
     [
       'Pay {amount} by {date}. bKash 0171',

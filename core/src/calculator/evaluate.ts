@@ -1,6 +1,6 @@
 import { readTaka } from '../input/numbers';
 import type { Reading } from '../input/problems';
-import { tidy } from '../text';
+import { tidy, toLatinDigits } from '../text';
 import {
   absolute,
   add,
@@ -33,7 +33,7 @@ function normalised(typed: string): string {
 
 /** Whether there is anything to work out, as against a lone number. */
 export function isSum(typed: string): boolean {
-  return /\S\s*[-–−+*x×/÷%]/i.test(typed.replace(TAKA_STROKE, ''));
+  return /^\D*\d[^]*[-–−+*x×/÷%]/i.test(toLatinDigits(typed).replace(TAKA_STROKE, ''));
 }
 
 /**

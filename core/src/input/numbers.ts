@@ -42,7 +42,7 @@ export function readAmount(typed: string): Reading<number> {
   return paisa.gt(MAX_AMOUNT_PAISA) ? { problem: 'amountTooLarge' } : { value: paisa.toNumber() };
 }
 
-export function readQuantity(typed: string): Reading<number> {
+function readQuantity(typed: string): Reading<number> {
   const text = plain(typed)
     .replace(/ ?([.,]) ?/g, '$1')
     .replace(/ (?=\d{3}\b)/g, '');

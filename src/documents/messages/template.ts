@@ -7,8 +7,8 @@ export type Placeholder = (typeof placeholders)[number];
 /** A placeholder as people type it: `{amount}`, `{ Amount }` or `{{amount}}`. */
 const TYPED_PLACEHOLDER = new RegExp(`\\{{1,2} *(${placeholders.join('|')}) *\\}{1,2}`, 'gi');
 const BRACED_WORD = /\{+[^{}\n]*\}+|\{\w*|\w*\}/;
-/** The point of `Tk. {amount}` or `Mr. {name}` ends no sentence. */
-const AFTER_SENTENCE = /(?<=[।\n]|[!?] )|(?<=\. )(?!\{(?:amount|name)\})/;
+/** People type `|` for a দাঁড়ি. The point of `Tk. {amount}` or `Mr. {name}` ends no sentence. */
+const AFTER_SENTENCE = /(?<=[।|\n]|[!?] )|(?<=\. )(?!\{(?:amount|name)\})|(?<=\}\.)(?!\d)/;
 
 /** Fills in one pass, so that nothing in a value is read as a placeholder. */
 export function fillTemplate(template: string, values: Record<string, string>): string {
