@@ -78,6 +78,13 @@ test('a credit at 05:30 on 1 February with that payment date is on Due today', a
   expect(await dueNames(shop)).toEqual(['Rahim']);
 });
 
+test('a date shows on an account that has no entry yet', async () => {
+  const shop = await openShop();
+  const id = await addDue(shop, 'Rahim', 0, 1);
+
+  expect(shownPayDate(await shop.store.read((db) => readContact(db, id)))).toBe('2027-01-16');
+});
+
 test('settling hides a date without erasing it', async () => {
   const shop = await openShop();
   const id = await addDue(shop, 'Rahim', 500, 0);

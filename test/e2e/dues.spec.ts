@@ -69,6 +69,27 @@ test('a part payment offers the next date beside Undo and the receipt @tour', as
   });
 });
 
+test('the second half of a double tap neither switches the book nor undoes a payment', async ({
+  app,
+}) => {
+  const { t, format } = app;
+  const secondTapDelay = { delay: 90 };
+  await app.startWith(async (shop) => {
+    await addDue(shop, 'রহিম', 500, 0);
+    await addDue({ ...shop, bookId: shop.personalBookId }, 'মামা', 900, 0);
+  });
+
+  await app.testId('due-card').dblclick(secondTapDelay);
+  await dueButton(app, 'রহিম', t('terms.gotPayment')).click();
+  await app.tap(t('entries.fullAmount'));
+  // The toast's Undo appears under this end of the button.
+  await app.button(t('common.save')).dblclick({ ...secondTapDelay, position: { x: 270, y: 30 } });
+
+  await expect(app.button(t('common.undo'))).toBeVisible();
+  await app.back();
+  await expect(app.testId('receivable')).toHaveText(format.money(0));
+});
+
 test('with notifications denied, the page works and links to the settings', async ({ app }) => {
   const { t, page } = app;
   await app.startWith((shop) => addDue(shop, 'রহিম', 500, null));

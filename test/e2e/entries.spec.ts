@@ -1,3 +1,5 @@
+import { deleteEntry } from '@/data/entries/writes';
+
 import { expect, test } from './support/app';
 import { expectBalance, expectRunning, fromMenu, openCustomer, tapKeys } from './support/ledger';
 import { setSwitch, takeReceived } from './support/tray';
@@ -131,6 +133,28 @@ test('an entry is back-dated and corrected, keeps its history, and returns from 
   await app.testId('deleted-entry').getByRole('button').click();
 
   await expectRunning(app, [200, 700]);
+});
+
+test('an entry that another phone deletes mid-edit says so, and the typing is kept', async ({
+  app,
+}) => {
+  const { t, page } = app;
+  let id;
+  await openCustomer(app, async (add) => ({ id } = await add(480)));
+  await app.testId('entry').click();
+  await app.tap(t('common.edit'));
+  await app.fill(t('common.amount'), '600');
+
+  await setSwitch(page, 'offline');
+  await app.onOtherPhone(({ store }) => deleteEntry(store, id));
+  await setSwitch(page, 'offline', false);
+  await expect(app.text(t('entries.isDeleted'))).toBeVisible();
+  await app.tap(t('entries.restore'));
+  await app.tap(t('common.edit'));
+  await app.tap(t('common.save'));
+  await app.row(t('entries.openAccount')).click();
+
+  await expectBalance(app, 'owesYou', 600);
 });
 
 test('a clock that has gone back makes the form ask about its date', async ({ app }) => {

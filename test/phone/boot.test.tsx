@@ -6,6 +6,7 @@ import { defaultSettings } from '@bakinama/core/records';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { createWording } from '@/i18n/wording';
 
@@ -59,6 +60,21 @@ async function tap(name) {
   fireEvent.press(button);
 }
 
+/** The note's keyboard has to go, because beside the keypad it leaves no room for the amount. */
+async function returnFromNoteToAmount() {
+  fireEvent(await screen.findByLabelText(t('common.note')), 'focus');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent(screen.getByLabelText(t('common.amount')), 'focus');
+  expect(dismiss).toHaveBeenCalled();
+}
+
+async function closeSearchWithBack() {
+  await tap(t('entries.search'));
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(await screen.findByTestId('balance')).toBeOnTheScreen();
+}
+
 /** Text outside a Text shows in a browser, and is an error on a phone. */
 function strayText(node) {
   if (typeof node === 'string') return [node];
@@ -88,9 +104,12 @@ test('the production entry starts in Bengali, records a credit and shows every m
 
   await tap('নতুন কাস্টমার');
   await submit('নাম', 'রহিম', 'সেভ করুন');
-  for (const name of ['বাকি দিলাম', '৫', 'গুণ', '৩', 'সেভ করুন']) await tap(name);
+  await tap('বাকি দিলাম');
+  await returnFromNoteToAmount();
+  for (const name of ['৫', 'গুণ', '৩', 'সেভ করুন']) await tap(name);
 
   expect(await screen.findByText('সেভ হয়েছে · পাবো ৳১৫.০০')).toBeOnTheScreen();
+  if (Platform.OS === 'android') await closeSearchWithBack();
 
   for (const [path, key] of Object.entries(landmarks)) {
     act(() => router.navigate(path));

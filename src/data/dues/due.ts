@@ -21,17 +21,16 @@ export function isDueOn(day: Day): SQL {
   return sql`(${nextPayDate} <= ${day} and ${balancePaisa} <> 0 and ${isListed})`;
 }
 
-/** Settling a balance hides its date without erasing it. */
-export function shownPayDate(contact: DatedBalance): Day | null {
-  return contact.balancePaisa === 0 ? null : contact.nextPayDate;
+/** Settling a balance hides its date without erasing it. A new account has had nothing to settle. */
+export function shownPayDate(contact: Contact): Day | null {
+  return contact.balancePaisa === 0 && contact.lastEntryDay !== null ? null : contact.nextPayDate;
 }
 
 /** Whether an account whose date has come was paid down, but not off. */
 export function isPartPaymentOfDue(before: DatedBalance, afterPaisa: number, today: Day): boolean {
-  const date = shownPayDate(before);
   return (
-    date !== null &&
-    date <= today &&
+    before.nextPayDate !== null &&
+    before.nextPayDate <= today &&
     Math.sign(afterPaisa) === Math.sign(before.balancePaisa) &&
     Math.abs(afterPaisa) < Math.abs(before.balancePaisa)
   );

@@ -67,7 +67,7 @@ function Outcome({ calculator: { sum, shortened }, refusal }: OutcomeProps) {
   );
 }
 
-interface CalculatorSheetProps {
+export interface CalculatorSheetProps {
   /** What the calling field holds. */
   initial: string;
   /** Gets the result as it would be typed into that field. */

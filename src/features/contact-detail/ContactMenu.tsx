@@ -7,10 +7,8 @@ import type { EntryKind } from '@/data/entries/kinds';
 import { canRemind } from '@/documents/messages/reminder';
 import { useContactRemoval } from '@/features/contacts/use-contact-removal';
 import { entryIcons, kindsFor } from '@/features/entries/kinds';
-import { useReminder } from '@/features/messages/use-messages';
-import { useTask } from '@/hooks/use-task';
+import { useCall, useReminder } from '@/features/messages/use-messages';
 import { ledgerTerms } from '@/i18n/ledger-terms';
-import { useDevices } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
 import { openEntryForm } from './open-entry-form';
@@ -23,9 +21,8 @@ interface ContactMenuProps {
 
 export function ContactMenu({ contact, onOpen, onClose }: ContactMenuProps) {
   const { t, format } = useWording();
-  const { messenger } = useDevices();
   const { share } = useReminder();
-  const [call] = useTask((number: string) => messenger.call(number));
+  const call = useCall();
   const removal = useContactRemoval(contact);
   const { id, phone, balancePaisa } = contact;
 

@@ -9,23 +9,22 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { standingOf } from '@/data/contacts/conditions';
 import type { ContactInBook } from '@/data/contacts/reads';
-import { unarchiveContact } from '@/data/contacts/writes';
 import { useContact } from '@/features/contacts/queries';
+import { useContactReturn } from '@/features/contacts/use-contact-removal';
 import { StatementSheet } from '@/features/documents/StatementSheet';
 import { ContactDateSheet } from '@/features/dues/ContactDateSheet';
 import { TotalsSheet } from '@/features/entries/TotalsSheet';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { RecordScreen } from '@/features/shell/RecordScreen';
+import { useBackButton } from '@/features/shell/use-back-button';
 import { useIsCramped } from '@/hooks/use-is-cramped';
-import { useTask } from '@/hooks/use-task';
-import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
 import { AccountPanel } from './AccountPanel';
 import { ContactMenu } from './ContactMenu';
 import { DeletedEntriesSheet } from './DeletedEntriesSheet';
-import { EntrySearch } from './EntrySearch';
 import { EntryList } from './EntryList';
+import { EntrySearch } from './EntrySearch';
 import { MainButtons } from './MainButtons';
 
 type SheetName = 'menu' | 'photo' | 'statement' | 'date' | 'totals' | 'deleted';
@@ -36,15 +35,14 @@ interface ContactProps {
 
 function StandingBanner({ contact }: ContactProps) {
   const { t } = useWording();
-  const { store } = useSession();
-  const [unarchive] = useTask(() => unarchiveContact(store, contact.id));
-  const standing = standingOf(contact);
-  if (standing === 'listed') return null;
+  const wayBack = useContactReturn(contact);
+  if (!wayBack) return null;
+  const isArchived = standingOf(contact) === 'archived';
   return (
     <Banner
       isCompact
-      message={t(standing === 'archived' ? 'entries.accountArchived' : 'entries.accountDeleted')}
-      action={{ label: t('common.unarchive'), onPress: unarchive }}
+      message={t(isArchived ? 'entries.accountArchived' : 'entries.accountDeleted')}
+      action={{ label: wayBack.title, onPress: wayBack.onPress }}
     />
   );
 }
@@ -57,6 +55,7 @@ function ContactDetail({ contact }: ContactProps) {
   const isCramped = useIsCramped();
   const close = () => setSheet(null);
   const avatar = <Avatar name={name} photoUrl={photoUrl} />;
+  useBackButton(isSearching, () => setIsSearching(false));
 
   return (
     <Screen

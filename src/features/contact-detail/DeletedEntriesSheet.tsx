@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import type { ContactInBook } from '@/data/contacts/reads';
-import { EntryCaption } from '@/features/entries/EntryRow';
+import { EntryCaption } from '@/features/entries/EntryCaption';
 import { entryText } from '@/features/entries/phrases';
 import { useDeletedEntries } from '@/features/entries/queries';
 import { useEntryActions } from '@/features/entries/use-entry-actions';

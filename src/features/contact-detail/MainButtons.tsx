@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { ContactInBook } from '@/data/contacts/reads';
-import { DoubleTapGuard } from '@/features/entries/DoubleTapGuard';
 import { entryTone, kindsFor } from '@/features/entries/kinds';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 
 import type { MenuItem } from '@/components/feedback/MenuSheet';
@@ -14,6 +15,20 @@ import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { ask, showToast } from '@/stores/feedback';
 
+/** The way to bring an archived or deleted contact back to the list. A listed one has none. */
+export function useContactReturn(contact: Contact): MenuItem | null {
+  const { t } = useWording();
+  const { store } = useSession();
+  const [bringBack] = useTask(async () => {
+    await unarchiveContact(store, contact.id);
+    showToast({ kind: 'success', message: t('contacts.unarchived', { name: contact.name }) });
+  });
+  const standing = standingOf(contact);
+  if (standing === 'listed') return null;
+  const title = t(standing === 'archived' ? 'common.unarchive' : 'entries.restore');
+  return { title, icon: 'archive-arrow-up-outline', onPress: bringBack };
+}
+
 /** The ways to take a contact out of the list, or bring it back, that apply to it now. */
 export function useContactRemoval(contact: Contact, beforeLeaving?: () => unknown): MenuItem[] {
   const { t } = useWording();
@@ -28,9 +43,9 @@ export function useContactRemoval(contact: Contact, beforeLeaving?: () => unknow
   }
 
   const [remove] = useTask(async () => {
-    if (await deleteContact(store, id))
-      await leave(t('contacts.deleted', { name }), undoDeleteContact);
-    else showToast({ kind: 'failure', message: t('contacts.notSettled') });
+    const isDeleted = await deleteContact(store, id);
+    if (!isDeleted) return showToast({ kind: 'failure', message: t('contacts.notSettled') });
+    await leave(t('contacts.deleted', { name }), undoDeleteContact);
   });
 
   const [archive] = useTask(async () => {
@@ -44,34 +59,22 @@ export function useContactRemoval(contact: Contact, beforeLeaving?: () => unknow
     await leave(t('contacts.archived', { name }), unarchiveContact);
   });
 
-  const [bringBack] = useTask(async () => {
-    await unarchiveContact(store, id);
-    showToast({ kind: 'success', message: t('contacts.unarchived', { name }) });
-  });
-
   const standing = standingOf(contact);
-  const items: MenuItem[] = [];
-  if (standing !== 'listed') {
-    items.push({
-      title: t('common.unarchive'),
-      icon: 'archive-arrow-up-outline',
-      onPress: bringBack,
-    });
-  }
-  if (contact.balancePaisa === 0 && standing !== 'deleted') {
-    items.push({
-      title: t('common.delete'),
-      icon: 'trash-can-outline',
-      tone: 'red',
-      onPress: remove,
-    });
-  }
-  if (contact.balancePaisa !== 0 && standing === 'listed') {
-    items.push({
-      title: t('common.archive'),
-      icon: 'archive-arrow-down-outline',
-      onPress: archive,
-    });
-  }
-  return items;
+  const isSettled = contact.balancePaisa === 0;
+  return compact<MenuItem | false | null>([
+    useContactReturn(contact),
+    isSettled &&
+      standing !== 'deleted' && {
+        title: t('common.delete'),
+        icon: 'trash-can-outline',
+        tone: 'red',
+        onPress: remove,
+      },
+    !isSettled &&
+      standing === 'listed' && {
+        title: t('common.archive'),
+        icon: 'archive-arrow-down-outline',
+        onPress: archive,
+      },
+  ]);
 }

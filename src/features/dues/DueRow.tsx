@@ -1,5 +1,6 @@
 import type { BookKind } from '@bakinama/core/records';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -10,10 +11,9 @@ import type { Contact } from '@/data/schema/ledger';
 import { canRemind } from '@/documents/messages/reminder';
 import { ContactRow } from '@/features/contacts/ContactRow';
 import { entryTone } from '@/features/entries/kinds';
-import { useReminder } from '@/features/messages/use-messages';
-import { useTask } from '@/hooks/use-task';
+import { useCall, useReminder } from '@/features/messages/use-messages';
 import { ledgerTerms } from '@/i18n/ledger-terms';
-import { useDevices, useToday } from '@/providers/contexts';
+import { useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
 import { PayDateBadge } from './PayDateBadge';
@@ -30,10 +30,9 @@ interface DueRowProps {
 
 function DueActions({ contact, bookKind }: DueRowProps) {
   const { t } = useWording();
-  const { messenger } = useDevices();
+  const call = useCall();
   const reminder = useReminder();
   const { id, phone } = contact;
-  const [call] = useTask(() => phone && messenger.call(phone));
   const entry = settlingEntries[sideOf(contact)];
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -42,7 +41,7 @@ function DueActions({ contact, bookKind }: DueRowProps) {
         icon="phone-outline"
         label={t('dues.call')}
         disabled={!phone}
-        onPress={call}
+        onPress={() => phone && call(phone)}
       />
       {canRemind(contact) && (
         <>
@@ -73,7 +72,7 @@ function DueActions({ contact, bookKind }: DueRowProps) {
   );
 }
 
-export function DueRow({ contact, bookKind }: DueRowProps) {
+export const DueRow = memo(function DueRow({ contact, bookKind }: DueRowProps) {
   const { t } = useWording();
   const today = useToday();
   const { nextPayDate } = contact;
@@ -99,4 +98,4 @@ export function DueRow({ contact, bookKind }: DueRowProps) {
       <DueActions contact={contact} bookKind={bookKind} />
     </View>
   );
-}
+});

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { CalculatorSheet } from '@/features/calculator/CalculatorSheet';
+import { CalculatorButton } from '@/features/calculator/CalculatorButton';
 import { useWording } from '@/providers/WordingProvider';
 
 import { AmountBox, type AmountName } from './AmountBox';
@@ -18,11 +18,15 @@ export function AmountBoxes({ editor }: AmountBoxesProps) {
   const { t } = useWording();
   const { form, focus, setFocus, set, submit } = editor;
   const { control } = form;
-  const [isCalculating, setIsCalculating] = useState(false);
-  const hasPaidNow = useWatch({ control, name: 'paidNow' }) !== null;
+  const [amount, paidNow] = useWatch({ control, name: ['amount', 'paidNow'] });
+  const hasPaidNow = paidNow !== null;
 
   function boxFor(name: AmountName) {
-    const onFocus = () => setFocus(name);
+    function onFocus() {
+      // Android leaves the note's keyboard up, and with the keypad it would hide the amount.
+      if (Keyboard.isVisible()) Keyboard.dismiss();
+      setFocus(name);
+    }
     return { control, name, isActive: focus === name, onFocus, onSubmitEditing: () => submit() };
   }
 
@@ -37,13 +41,7 @@ export function AmountBoxes({ editor }: AmountBoxesProps) {
         {...boxFor('amount')}
         label={t('common.amount')}
         isSmall={hasPaidNow}
-        button={
-          <IconButton
-            icon="calculator-variant-outline"
-            label={t('calculator.title')}
-            onPress={() => setIsCalculating(true)}
-          />
-        }
+        button={<CalculatorButton initial={amount} onUse={(result) => set('amount', result)} />}
       />
       {hasPaidNow && (
         <AmountBox
@@ -51,13 +49,6 @@ export function AmountBoxes({ editor }: AmountBoxesProps) {
           isSmall
           label={t(paidNowLabels[form.getValues('type')])}
           button={<IconButton icon="close" label={t('common.cancel')} onPress={dropPaidNow} />}
-        />
-      )}
-      {isCalculating && (
-        <CalculatorSheet
-          initial={form.getValues('amount')}
-          onUse={(amount) => set('amount', amount)}
-          onClose={() => setIsCalculating(false)}
         />
       )}
     </>

@@ -36,12 +36,19 @@ function EditForm({ entry, contact }: EntryOfContact) {
   );
 }
 
+/** If another phone deletes the entry meanwhile, that shows, and what was typed stays as a draft. */
 export function EditEntryScreen() {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RecordScreen title={t('entries.entry')} query={useEntry(id)}>
-      {(found) => (found.entry.invoiceId ? <EntryDetail {...found} /> : <EditForm {...found} />)}
+      {(found) =>
+        found.entry.invoiceId || found.entry.deleted ? (
+          <EntryDetail {...found} />
+        ) : (
+          <EditForm {...found} />
+        )
+      }
     </RecordScreen>
   );
 }

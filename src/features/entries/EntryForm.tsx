@@ -9,14 +9,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import type { ContactInBook } from '@/data/contacts/reads';
 import { Keypad } from '@/features/calculator/Keypad';
-import { RecordScreen } from '@/features/shell/RecordScreen';
-import { useStoredDraft } from '@/hooks/use-draft';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
+import { DraftScreen } from '@/features/shell/DraftScreen';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
 import type { AmountName } from './AmountBox';
 import { AmountBoxes } from './AmountBoxes';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import type { TypedEntry } from './entry-form';
 import { EntryChips } from './EntryChips';
 import { entryTone } from './kinds';
@@ -93,11 +92,9 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
 
 /** The form for a new entry or an edit. It opens on its draft, if the app was ended over one. */
 export function EntryForm(props: EntryFormProps) {
-  const { data, error } = useStoredDraft<TypedEntry>(props.draftKey);
-  const stored = data === undefined ? undefined : { draft: data };
   return (
-    <RecordScreen title={props.contact.name} query={{ data: stored, error }}>
-      {({ draft }) => <OpenForm {...props} draft={draft} />}
-    </RecordScreen>
+    <DraftScreen<TypedEntry> title={props.contact.name} draftKey={props.draftKey}>
+      {(draft) => <OpenForm {...props} draft={draft} />}
+    </DraftScreen>
   );
 }

@@ -1,41 +1,15 @@
 import type { BookKind } from '@bakinama/core/records';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { LedgerLine, MarkedEntry } from '@/data/entries/reads';
-import { useDayName } from '@/hooks/use-day-name';
+import type { LedgerLine } from '@/data/entries/reads';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
+import { EntryCaption } from './EntryCaption';
 import { entryTone } from './kinds';
-
-interface EntryCaptionProps {
-  entry: MarkedEntry;
-}
-
-/** When an entry was made, its note and its marks, for under a row's title. */
-export function EntryCaption({ entry }: EntryCaptionProps) {
-  const { t, format } = useWording();
-  const dayName = useDayName();
-  return (
-    <>
-      <Text size="small" tone="muted" numberOfLines={2}>
-        {`${dayName(entry.day)} · ${entry.note ?? format.time(entry.date)}`}
-      </Text>
-      <View className="flex-row flex-wrap gap-1">
-        {entry.invoiceId !== null && (
-          <Badge icon="file-document-outline" label={t('entries.invoice')} />
-        )}
-        {entry.photoUrl !== null && <Badge icon="paperclip" label={t('entries.slip')} />}
-        {entry.isEdited && <Badge icon="pencil-outline" label={t('entries.edited')} />}
-      </View>
-    </>
-  );
-}
 
 interface EntryRowProps {
   entry: LedgerLine & { contactName?: string };

@@ -1,76 +1,33 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
-import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useReceiptMessage } from '@/features/messages/use-messages';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useTask } from '@/hooks/use-task';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { EntryButtons } from './EntryButtons';
 import { EntryHistory } from './EntryHistory';
 import { entryTone } from './kinds';
 import { balanceText } from './phrases';
 import { useEntry, type EntryOfContact } from './queries';
 import { SlipButton } from './SlipButton';
-import { useEntryActions } from './use-entry-actions';
-
-function EntryButtons({ entry, contact }: Omit<EntryOfContact, 'history'>) {
-  const { t } = useWording();
-  const actions = useEntryActions(contact);
-  const isLeaving = useRef(false);
-  // Delete turns into Restore under the thumb, and a second tap must not undo the first.
-  const [finishWith] = useTask(async (action: keyof typeof actions) => {
-    if (isLeaving.current) return;
-    await actions[action](entry.id);
-    isLeaving.current = true;
-    goBack();
-  });
-
-  if (entry.invoiceId) {
-    const open = () => router.navigate(`/invoices/${entry.invoiceId}`);
-    return <Button label={t('entries.openInvoice')} onPress={open} className="flex-1" />;
-  }
-  if (entry.deleted) {
-    const restore = () => finishWith('restore');
-    return (
-      <Button icon="restore" label={t('entries.restore')} onPress={restore} className="flex-1" />
-    );
-  }
-  return (
-    <>
-      <Button
-        variant="plainRed"
-        icon="trash-can-outline"
-        label={t('common.delete')}
-        onPress={() => finishWith('remove')}
-        className="flex-1"
-      />
-      <Button
-        icon="pencil-outline"
-        label={t('common.edit')}
-        onPress={() => router.navigate(`/entries/${entry.id}/edit`)}
-        className="flex-1"
-      />
-    </>
-  );
-}
 
 export function EntryDetail({ entry, history, contact }: EntryOfContact) {
   const wording = useWording();
   const { t, format } = wording;
-  const sendReceipt = useReceiptMessage();
+  const openReceipt = useReceiptMessage();
+  const [sendReceipt] = useTask(() => openReceipt(contact.id, [entry]));
   const isCramped = useIsCramped();
   const terms = ledgerTerms(t, contact.bookKind);
   const balance = balanceText(wording, contact.bookKind, entry.balanceAfterPaisa);
@@ -83,7 +40,7 @@ export function EntryDetail({ entry, history, contact }: EntryOfContact) {
           <IconButton
             icon="message-text-outline"
             label={t('messages.sendReceipt')}
-            onPress={() => sendReceipt(contact.id, [entry])}
+            onPress={sendReceipt}
           />
         )
       }

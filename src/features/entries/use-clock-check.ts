@@ -15,13 +15,13 @@ export function useClockCheck() {
     lastSyncAt === null ? today : dayOf(lastSyncAt - (clockAheadMs ?? 0)),
   );
 
-  async function confirmToday(): Promise<boolean> {
+  async function confirmToday(cancelLabel: string = t('entries.chooseDate')): Promise<boolean> {
     if (!hasClockGoneBack(sync.status.getState(), store.now())) return true;
     return ask({
       title: t('entries.confirmDate', { day: format.day(dayOf(store.now())) }),
       message: t('entries.clockWentBack'),
       confirmLabel: t('entries.dateIsRight'),
-      cancelLabel: t('entries.chooseDate'),
+      cancelLabel,
     });
   }
 

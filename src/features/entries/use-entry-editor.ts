@@ -9,7 +9,7 @@ import { useDraftKeeper } from '@/hooks/use-draft';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
 import { useDevices } from '@/providers/contexts';
-import { dismissToast, showToast, type Toast } from '@/stores/feedback';
+import { showToast, type Toast } from '@/stores/feedback';
 
 import type { AmountName } from './AmountBox';
 import { entrySchema, type TypedEntry, type ValidEntry } from './entry-form';
@@ -47,8 +47,6 @@ export function useEntryEditor(editing: EntryEditing, draft: TypedEntry | null) 
   if (isRestored && !hasChanges) setIsRestored(false);
   const dropEmptyDraft = useEffectEvent(() => hasChanges || keeper.discard());
   useEffect(() => () => void dropEmptyDraft(), []);
-  // The last entry's toast would cover the form, with its Undo under a hurried thumb.
-  useEffect(dismissToast, []);
 
   function set<Name extends keyof TypedEntry>(name: Name, value: PathValue<TypedEntry, Name>) {
     form.clearErrors(name);

@@ -42,6 +42,13 @@ export function useReminder() {
   };
 }
 
+/** Returns the function that opens the dialler on a number. */
+export function useCall() {
+  const { messenger } = useDevices();
+  const [call] = useTask((phone: string) => messenger.call(phone));
+  return call;
+}
+
 /** Returns the function that opens the receipt for entries just saved, for a toast's action. */
 export function useReceiptMessage() {
   const wording = useWording();

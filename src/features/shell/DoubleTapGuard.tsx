@@ -5,8 +5,8 @@ import { View } from 'react-native';
 const DOUBLE_TAP_MS = 350;
 
 /**
- * Covers a footer's buttons for a moment after their screen comes to the front. The second half of
- * a double tap would otherwise land on them, and save an old draft or delete an entry.
+ * Covers its parent for a moment after the screen comes to the front. The second half of a double
+ * tap would otherwise land there, and save an old draft, delete an entry or send a reminder.
  */
 export function DoubleTapGuard({ children }: PropsWithChildren) {
   const [isCovered, setIsCovered] = useState(true);
@@ -22,7 +22,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren) {
   return (
     <>
       {children}
-      {isCovered && <View collapsable={false} className="absolute inset-0" />}
+      {isCovered && <View collapsable={false} className="absolute inset-0 z-10" />}
     </>
   );
 }
