@@ -19,15 +19,15 @@ export function perTable<T>(valueOf: (table: TableName) => T): PerTable<T> {
 
 const parentFields = perTable((table) => Object.entries(tableRules[table].parents));
 
-/** The ids of the rows that a push writes or points at: all that `foldPush` reads. */
-export function idsNamedBy(ops: ReadOp[]): PerTable<Set<string>> {
-  const ids = perTable(() => new Set<string>());
+/** The ids of all the rows that `foldPush` reads. Of a parent it asks only whether it exists. */
+export function idsNamedBy(ops: ReadOp[]) {
+  const ids = perTable(() => ({ written: new Set<string>(), parents: new Set<string>() }));
   for (const op of ops) {
     if ('refused' in op) continue;
-    ids[op.table].add(op.row.id);
+    ids[op.table].written.add(op.row.id);
     for (const [field, parent] of parentFields[op.table]) {
       const id = op.row[field];
-      if (typeof id === 'string') ids[parent].add(id);
+      if (typeof id === 'string') ids[parent].parents.add(id);
     }
   }
   return ids;

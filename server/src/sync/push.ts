@@ -7,20 +7,24 @@ import {
 } from '@bakinama/core/api/fold-push';
 import type { ReadOp } from '@bakinama/core/api/read-push';
 import type { PushReply } from '@bakinama/core/protocol';
-import { tableNames } from '@bakinama/core/records';
+import { tableNames, type TableName } from '@bakinama/core/records';
 
 import { nextStamp, withAccountLock } from '../account/accounts';
 import { only, type Database, type Tx } from '../db/database';
 import { parseRows, rowJson, wireColumns } from './row-json';
 
 /** A subquery per id leaves the planner no choice but the primary key. */
-const lookups = tableNames.map(
-  (table, index) => `(
-    SELECT string_agg(
-      (SELECT ${rowJson(table)} FROM "${table}" WHERE "ownerId" = $1 AND id = wanted), ',')
-    FROM unnest($${index + 2}::uuid[]) AS wanted
-  ) AS "${table}"`,
-);
+function lookup(table: TableName, json: string, parameter: number): string {
+  return `(
+    SELECT string_agg((SELECT ${json} FROM "${table}" WHERE "ownerId" = $1 AND id = wanted), ',')
+    FROM unnest($${parameter}::uuid[]) AS wanted)`;
+}
+
+/** A parent comes as its id alone, and first, so that the whole row replaces it if it is written. */
+const lookups = tableNames.map((table, index) => {
+  const parents = lookup(table, `'{"id":"' || id::text || '"}'`, 2 * index + 2);
+  return `concat_ws(',', ${parents}, ${lookup(table, rowJson(table), 2 * index + 3)}) AS "${table}"`;
+});
 const load = { name: 'load', text: `SELECT ${lookups.join()}` };
 
 const upserts = perTable((table) => {
@@ -34,8 +38,10 @@ const upserts = perTable((table) => {
   return { name: `upsert ${table}`, text };
 });
 
-async function loadRows(tx: Tx, ownerId: string, ids: PerTable<Set<string>>) {
-  const values = [ownerId, ...tableNames.map((table) => [...ids[table]])];
+async function loadRows(tx: Tx, ownerId: string, ops: ReadOp[]) {
+  const ids = idsNamedBy(ops);
+  const lists = tableNames.flatMap((table) => [[...ids[table].parents], [...ids[table].written]]);
+  const values = [ownerId, ...lists];
   const found = only((await tx.$client.query<PerTable<string | null>>({ ...load, values })).rows);
   return perTable(
     (table): RowsById => new Map(parseRows(found[table]).map((row) => [row.id, row])),
@@ -45,7 +51,7 @@ async function loadRows(tx: Tx, ownerId: string, ids: PerTable<Set<string>>) {
 /** Applies a push in one transaction. All the rows that it changes share one stamp. */
 export function push(db: Database, ownerId: string, ops: ReadOp[]): Promise<PushReply> {
   return withAccountLock(db, ownerId, async (tx) => {
-    const stored = await loadRows(tx, ownerId, idsNamedBy(ops));
+    const stored = await loadRows(tx, ownerId, ops);
     const { changed, accepted, conflicts } = foldPush(ownerId, ops, stored);
 
     const tables = tableNames.filter((table) => changed[table].size > 0);
