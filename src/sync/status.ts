@@ -50,21 +50,19 @@ async function readClockAhead(db: Db): Promise<number | null> {
 function createPendingCounter() {
   let actions = 0;
   let lastSeq = 0;
-  async function countNew(db: Db): Promise<number> {
+  async function count(db: Db, clause: string, params: number[]): Promise<number> {
     const [row] = await db.connection.query(
-      'SELECT count(DISTINCT actionId), max(seq) FROM PendingOp WHERE seq > ?',
-      [lastSeq],
+      `SELECT count(DISTINCT actionId), (SELECT max(seq) FROM PendingOp) FROM PendingOp ${clause}`,
+      params,
     );
-    actions += Number(row?.[0]);
     lastSeq = Number(row?.[1] ?? lastSeq);
-    return actions;
+    return Number(row?.[0]);
   }
-  function countAll(db: Db): Promise<number> {
-    actions = 0;
-    lastSeq = 0;
-    return countNew(db);
-  }
-  return { countNew, countAll };
+  return {
+    countNew: async (db: Db) =>
+      (actions += await count(db, 'NOT INDEXED WHERE seq > ?', [lastSeq])),
+    countAll: async (db: Db) => (actions = await count(db, '', [])),
+  };
 }
 
 type Source = [Topic, (db: Db) => Promise<Partial<SyncStatus>>];

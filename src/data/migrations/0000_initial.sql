@@ -118,6 +118,7 @@ CREATE TABLE `PendingOp` (
 );
 --> statement-breakpoint
 CREATE INDEX `PendingOp_row` ON `PendingOp` (`rowId`);--> statement-breakpoint
+CREATE INDEX `PendingOp_action` ON `PendingOp` (`actionId`);--> statement-breakpoint
 CREATE INDEX `PendingOp_hold` ON `PendingOp` (`hold`) WHERE "PendingOp"."hold" is not null;--> statement-breakpoint
 CREATE TABLE `Photo` (
 	`url` text PRIMARY KEY NOT NULL,

@@ -28,6 +28,7 @@ export const pendingOps = sqliteTable(
   },
   (op) => [
     index('PendingOp_row').on(op.rowId),
+    index('PendingOp_action').on(op.actionId),
     index('PendingOp_hold').on(op.hold).where(isNotNull(op.hold)),
   ],
 );
