@@ -66,12 +66,15 @@ export function createScheduler(sessionState: Sessions['state'], notifications: 
       leaveStore = sessionState.getState().session?.store.onChange((changed) => {
         if (changed.has('Contact') || changed.has('User')) runSoon();
       });
-      void reapply();
     }
 
     followSession();
+    // The first screen's reads go first.
+    runSoon();
     const leaveSessions = sessionState.subscribe((now, before) => {
-      if (now.session !== before.session) followSession();
+      if (now.session === before.session) return;
+      followSession();
+      void reapply();
     });
     return () => {
       leaveSessions();
