@@ -6,6 +6,9 @@ const GUTTER = 20;
 /** Lets the last row scroll clear of a floating button. */
 const END_SPACE = 88;
 
+/** How far beyond the screen rows are drawn. It is FlashList's choice for phones. */
+const DRAW_DISTANCE = 250;
+
 interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -16,6 +19,7 @@ export function List<Item>({ contentContainerStyle, ...props }: ListProps<Item>)
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       contentContainerStyle={[
         { paddingHorizontal: GUTTER, paddingBottom: END_SPACE },

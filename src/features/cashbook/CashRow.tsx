@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
@@ -15,7 +16,7 @@ interface CashRowProps {
   showsDay: boolean;
 }
 
-export function CashRow({ entry, showsDay }: CashRowProps) {
+export const CashRow = memo(function CashRow({ entry, showsDay }: CashRowProps) {
   const { t, format } = useWording();
   const dayName = useDayName();
   const tone = entry.direction === 'in' ? 'green' : 'red';
@@ -39,4 +40,4 @@ export function CashRow({ entry, showsDay }: CashRowProps) {
       }
     />
   );
-}
+});

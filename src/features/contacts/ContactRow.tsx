@@ -1,6 +1,6 @@
 import type { BookKind } from '@bakinama/core/records';
 import { router } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -24,7 +24,7 @@ interface ContactRowProps extends PropsWithChildren {
   onPress?(): void;
 }
 
-export function ContactRow({
+export const ContactRow = memo(function ContactRow({
   contact,
   bookKind,
   isFound,
@@ -72,4 +72,4 @@ export function ContactRow({
       {children}
     </Row>
   );
-}
+});
