@@ -148,6 +148,7 @@ export function createSessions(devices: SessionDevices, clock: Clock = systemClo
     state,
     start: () => turns.runExclusive(start),
     requestCode: api.requestCode,
+    wasDeleted: api.wasDeleted,
     // After a failure, `start` opens the expired account again, if there was one.
     signIn: (credentials, locale) =>
       turns.runExclusive(() => signIn(credentials, locale).finally(start)),

@@ -42,6 +42,8 @@ export interface Sessions {
   requestCode(phone: string): Promise<CodeRequestReply>;
   /** A new account takes `locale` as its setting. */
   signIn(credentials: { phone: string; code: string }, locale: Locale): Promise<void>;
+  /** Asks the server. Signing in again removes a deleted account's data from the phone. */
+  wasDeleted(accountId: string): Promise<boolean>;
   continueOffline(): void;
   /** Leads from carrying on offline back to Sign-in. */
   askToSignIn(): void;

@@ -88,3 +88,25 @@ test('an account is deleted only after its number is typed and the server agrees
   await app.signIn();
   await expect(app.button(t('shops.create'))).toBeVisible();
 });
+
+test('a second phone is warned that signing in again ends its copy of a deleted account', async ({
+  app,
+  install,
+}) => {
+  const { t } = app;
+  await app.startWith(() => undefined);
+  const other = await install();
+  await other.signIn();
+  await openAccount(other);
+  await other.tap(t('account.delete'));
+  await other.fill(t('account.typeNumber'), app.phone);
+  await other.tap(t('account.deleteForever'));
+  await expect(other.button(t('auth.sendCode'))).toBeVisible();
+
+  await app.open();
+
+  await expect(app.text(t('auth.accountDeleted'))).toBeVisible();
+  await app.look('sign-in-deleted');
+  await app.tap(t('auth.continueOffline'));
+  await expect(app.text(t('ledger.noCustomers'))).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/features/shell/use-back-button';
 import { useSubmit } from '@/hooks/use-submit';
 import { useTask } from '@/hooks/use-task';
 import { useSessions } from '@/providers/contexts';
@@ -56,6 +57,7 @@ export function CodeStep({ sent, onResent, onChangeNumber }: CodeStepProps) {
   const { call, problem } = useSignInCall();
   const form = useForm({ resolver: zodResolver(codeForm), defaultValues: { code: '' } });
   const { phone } = sent;
+  useBackButton(true, onChangeNumber);
 
   const [submit, isChecking] = useSubmit(form, async ({ code }) => {
     if ((await call(sessions.signIn({ phone, code }, locale))) === null) return 'stay';

@@ -10,11 +10,12 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { LocaleChoices } from '@/features/settings/LocaleChoices';
 import { useSubmit } from '@/hooks/use-submit';
 import { useSessions } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { LocaleChoices } from '../settings/LocaleChoices';
+import { ExpiredBanner } from './ExpiredBanner';
 import { secondsUntilResend, sendCode, type SentCode } from './send-code';
 import { useSignInCall } from './use-sign-in-call';
 
@@ -50,10 +51,7 @@ export function PhoneStep({ lastSent, onSent }: PhoneStepProps) {
       }
     >
       {expiredAccount ? (
-        <Banner
-          message={t('auth.expired')}
-          action={{ label: t('auth.continueOffline'), onPress: sessions.continueOffline }}
-        />
+        <ExpiredBanner accountId={expiredAccount.id} />
       ) : (
         <Panel
           strip={

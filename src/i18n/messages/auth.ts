@@ -23,6 +23,10 @@ export const auth = {
     bn: 'ব্যাকআপ চালু রাখতে আবার সাইন ইন করুন। আপনার সব হিসাব এই ফোনে আছে।',
     en: 'Sign in again to keep backing up. All your records are still on this phone.',
   },
+  accountDeleted: {
+    bn: 'অ্যাকাউন্টটি অন্য ফোন থেকে মুছে ফেলা হয়েছে। এই নম্বরে আবার সাইন ইন করলে এই ফোনের হিসাবও মুছে যাবে।',
+    en: 'This account was deleted on another phone. Signing in again with its number erases the records on this phone too.',
+  },
   continueOffline: { bn: 'আপাতত ব্যাকআপ ছাড়া চালাই', en: 'Carry on offline' },
   offline: {
     bn: 'নেট পাওয়া যাচ্ছে না। নেট চালু করে আবার চেষ্টা করুন।',
