@@ -1,7 +1,13 @@
 import { linePaisa } from '@bakinama/core/money';
 
 import type { FullInvoice } from '@/data/invoices/reads';
-import { invoiceTitle, partyLabel, quantityText, totalLines } from '@/i18n/invoice-terms';
+import {
+  cashPartyName,
+  invoiceTitle,
+  partyLabel,
+  quantityText,
+  totalLines,
+} from '@/i18n/invoice-terms';
 import type { Wording } from '@/i18n/wording';
 
 import { figure, remark, text } from './paper/content';
@@ -51,7 +57,7 @@ export function invoicePaper(wording: Wording, invoice: FullInvoice): Paper {
   const detail = format.day(invoice.day);
   const party = contact
     ? [text(dotted(contact.name), 'heading'), contactDetails(format, contact)]
-    : [text(t(kind === 'sale' ? 'invoices.cashSale' : 'invoices.cashPurchase'), 'heading')];
+    : [text(cashPartyName(t, kind), 'heading')];
   const signatures = [t('documents.buyerSigns'), t('documents.sellerSigns')].map((label) =>
     remark(`${SIGNATURE_LINE}\n${label}`),
   );

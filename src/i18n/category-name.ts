@@ -15,9 +15,10 @@ export function categoryName(t: TFunction, category: string): string {
   return isBuiltIn(category) ? t(`categories.${category}`) : category;
 }
 
-/** What to store for a category. Typing a built-in one's name, in either language, means that one. */
-export function storedCategory(typed: string): string {
-  const isNamed = (names: Record<string, string>) =>
-    Object.values(names).some((name) => searchKey(name) === searchKey(typed));
-  return findKey(categories, isNamed) ?? typed;
+/** Typing the name of a built-in category, in either language, or of an `own` one means that one. */
+export function storedCategory(typed: string, own: string[]): string {
+  const key = searchKey(typed);
+  const isTyped = (name: string) => key !== '' && searchKey(name) === key;
+  const builtIn = findKey(categories, (names) => Object.values(names).some(isTyped));
+  return builtIn ?? own.find(isTyped) ?? typed;
 }

@@ -11,6 +11,11 @@ export function partyLabel(t: TFunction, kind: InvoiceKind): string {
   return t(kind === 'sale' ? 'invoices.customer' : 'invoices.supplier');
 }
 
+/** Stands in for the name on an invoice that has no contact. */
+export function cashPartyName(t: TFunction, kind: InvoiceKind): string {
+  return t(kind === 'sale' ? 'invoices.cashSale' : 'invoices.cashPurchase');
+}
+
 /** `2.5 kg` */
 export function quantityText(format: Formatter, qty: number, unit?: string | null): string {
   return unit ? `${format.number(qty)} ${unit}` : format.number(qty);

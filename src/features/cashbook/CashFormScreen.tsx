@@ -1,5 +1,6 @@
 import { cashDirections } from '@bakinama/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { without } from 'es-toolkit/array';
 import { Controller, useForm } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/forms/ChoiceField';
@@ -10,6 +11,9 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Book } from '@/data/schema/shops';
+import { AmountField } from '@/features/calculator/AmountField';
+import { useClockCheck } from '@/features/entries/use-clock-check';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { changedValues } from '@/hooks/changed-values';
 import { useDayName } from '@/hooks/use-day-name';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -19,9 +23,9 @@ import { useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { showToast } from '@/stores/feedback';
 
-import { AmountField } from '../calculator/AmountField';
 import { cashForm, type CashValues, type TypedCash } from './cash-form';
 import { CategoryField } from './CategoryField';
+import { useRecentCategories } from './queries';
 
 interface CashFormScreenProps {
   title: string;
@@ -35,9 +39,15 @@ interface CashFormScreenProps {
 export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashFormScreenProps) {
   const { t, format } = useWording();
   const dayName = useDayName();
-  const form = useForm({ resolver: zodResolver(cashForm(useToday())), defaultValues: initial });
+  const today = useToday();
+  const { confirmToday } = useClockCheck();
+  const recent = useRecentCategories(book.id, initial.direction).data ?? [];
+  // The entry's own category is left out, so that its spelling can be corrected.
+  const schema = cashForm(today, without(recent, initial.category));
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const { control } = form;
+  const isNew = !onDelete;
 
   function leave() {
     allowLeaving();
@@ -45,6 +55,7 @@ export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashF
   }
   const [remove] = useTask(() => onDelete?.().then(leave));
   const [submit] = useSubmit(form, async (values) => {
+    if (isNew && values.day === today && !(await confirmToday())) return 'stay';
     await onSave(values, changedValues(form, values));
     const detail = `${t(`cash.${values.direction}`)} ${format.money(values.amountPaisa)} · ${dayName(values.day)}`;
     showToast({ kind: 'success', message: t('common.saved'), detail });
@@ -57,7 +68,7 @@ export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashF
       title={title}
       subtitle={book.name}
       actions={
-        onDelete && (
+        !isNew && (
           <IconButton
             icon="delete-outline"
             variant="plainRed"
@@ -66,9 +77,13 @@ export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashF
           />
         )
       }
-      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
+      footer={
+        <DoubleTapGuard>
+          <Button label={t('common.save')} onPress={submit} className="flex-1" />
+        </DoubleTapGuard>
+      }
     >
-      {onDelete && (
+      {!isNew && (
         <ChoiceField
           control={control}
           name="direction"
@@ -80,7 +95,7 @@ export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashF
         control={control}
         name="amountPaisa"
         label={t('common.amount')}
-        autoFocus={!onDelete}
+        autoFocus={isNew}
       />
       <CategoryField control={control} book={book} />
       <TextField

@@ -12,11 +12,6 @@ import { useWording } from '@/providers/WordingProvider';
 
 import { useCashSummary } from './queries';
 
-export interface SummaryProps {
-  book: Book;
-  range: DayRange;
-}
-
 interface PanelFigureProps {
   label: string;
   paisa: number;
@@ -34,7 +29,12 @@ function PanelFigure({ label, ...amount }: PanelFigureProps) {
   );
 }
 
-export function CashSummary({ book, range }: SummaryProps) {
+interface CashSummaryProps {
+  book: Book;
+  range: DayRange;
+}
+
+export function CashSummary({ book, range }: CashSummaryProps) {
   const { t } = useWording();
   return (
     <Loaded query={useCashSummary(book, range)}>

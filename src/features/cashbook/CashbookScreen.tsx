@@ -3,21 +3,38 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Loaded } from '@/components/feedback/Loaded';
+import { Loaded, type Loadable } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
 import { PeriodPicker } from '@/components/forms/PeriodPicker';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
+import { SpendingSummary } from '@/features/personal/SpendingSummary';
+import { TabScreen } from '@/features/shell/TabScreen';
 import { usePeriod } from '@/hooks/use-period';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { SpendingSummary } from '../personal/SpendingSummary';
-import { TabScreen } from '../shell/TabScreen';
 import { CashBookMenu } from './CashBookMenu';
 import { CashRow } from './CashRow';
 import { CashSummary } from './CashSummary';
 import { useCashEntries } from './queries';
+
+interface NoEntriesProps {
+  query: Loadable<unknown>;
+  isPersonal: boolean;
+}
+
+function NoEntries({ query, isPersonal }: NoEntriesProps) {
+  const { t } = useWording();
+  const message = t(isPersonal ? 'personal.loansApart' : 'cash.emptyMessage');
+  // The summary's spinner stands for the rows too.
+  if (!query.data && !query.error) return null;
+  return (
+    <Loaded query={query}>
+      {() => <Notice icon="wallet-outline" title={t('cash.emptyTitle')} message={message} />}
+    </Loaded>
+  );
+}
 
 function OpenCashBook() {
   const { t } = useWording();
@@ -69,17 +86,7 @@ function OpenCashBook() {
             {!entries.error && <Summary book={cashBook} range={period} />}
           </View>
         }
-        ListEmptyComponent={
-          <Loaded query={entries}>
-            {() => (
-              <Notice
-                icon="wallet-outline"
-                title={t('cash.emptyTitle')}
-                message={t(isPersonal ? 'personal.loansApart' : 'cash.emptyMessage')}
-              />
-            )}
-          </Loaded>
-        }
+        ListEmptyComponent={<NoEntries query={entries} isPersonal={isPersonal} />}
       />
       {isChoosing && <CashBookMenu onClose={() => setIsChoosing(false)} />}
     </TabScreen>

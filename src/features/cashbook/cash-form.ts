@@ -23,11 +23,11 @@ export function builtInCategories(bookKind: BookKind, direction: CashDirection):
   return (bookKind === 'personal' ? personalCategories : shopCategories)[direction];
 }
 
-export function cashForm(today: Day) {
+export function cashForm(today: Day, ownCategories: string[]) {
   return z.object({
     direction: z.enum(cashDirections),
     amountPaisa: amountInput,
-    category: nameInput.transform(storedCategory),
+    category: nameInput.transform((typed) => storedCategory(typed, ownCategories)),
     day: dayInput(today),
     note: noteInput,
   });

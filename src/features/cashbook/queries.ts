@@ -1,12 +1,7 @@
 import type { DayRange } from '@bakinama/core/days';
 import type { CashDirection } from '@bakinama/core/records';
 
-import {
-  readCashByCategory,
-  readCashEntry,
-  readCashPage,
-  readRecentCategories,
-} from '@/data/cash/reads';
+import { readCashEntry, readCashPage, readRecentCategories } from '@/data/cash/reads';
 import { readCashSummary } from '@/data/cash/summary';
 import type { CashEntry } from '@/data/schema/cash';
 import type { Book } from '@/data/schema/shops';
@@ -33,12 +28,6 @@ export function useCashSummary(book: Book, range: DayRange) {
       keepPrevious: true,
     },
     (db) => readCashSummary(db, book, range),
-  );
-}
-
-export function useCategoryTotals(bookId: string, range: DayRange) {
-  return useRead({ key: ['cashByCategory', bookId, range], topics, keepPrevious: true }, (db) =>
-    readCashByCategory(db, [bookId], range),
   );
 }
 

@@ -11,13 +11,15 @@ import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { saveInvoice } from '@/data/invoices/save';
+import { AmountField } from '@/features/calculator/AmountField';
+import { useClockCheck } from '@/features/entries/use-clock-check';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { useDraftKeeper } from '@/hooks/use-draft';
 import { useSubmit } from '@/hooks/use-submit';
 import { useDevices, useSession, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
-import { ask, dismissToast, showToast } from '@/stores/feedback';
+import { ask, showToast } from '@/stores/feedback';
 
-import { AmountField } from '../calculator/AmountField';
 import { contactNeeded, emptyInvoice, invoiceForm, type TypedInvoice } from './invoice-form';
 import { LinesField } from './LinesField';
 import { LiveTotals } from './LiveTotals';
@@ -35,15 +37,13 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
   const { t } = useWording();
   const { invoiceMark } = useSession().account;
   const { system } = useDevices();
+  const { confirmToday } = useClockCheck();
   const shopId = useWorkspace().shop.id;
   const form = useForm({ resolver: zodResolver(invoiceForm(kind)), defaultValues: draft });
   const { control, subscribe, trigger } = form;
   const keeper = useDraftKeeper(draftKey, form);
   const [isRestored, setIsRestored] = useState(() => !isEqual(draft, emptyInvoice));
   const [isChoosingParty, setIsChoosingParty] = useState(false);
-
-  // The last invoice's "saved" must not seem to speak of this one.
-  useEffect(() => dismissToast(), []);
 
   // The rules span fields, so a change in one can put an error beside another, or take it away.
   useEffect(
@@ -56,6 +56,7 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
   );
 
   const [submit, isSaving] = useSubmit(form, async (values) => {
+    if (!(await confirmToday(t('common.cancel')))) return 'stay';
     const date = keeper.store.now();
     const invoice = { ...values, shopId, kind, invoiceMark, date, day: dayOf(date) };
     const id = await saveInvoice(keeper.store, invoice);
@@ -92,7 +93,7 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
     </View>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
       {isRestored && (
         <Banner
           isCompact

@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ListedInvoice } from '@/data/invoices/reads';
 import { useDayName } from '@/hooks/use-day-name';
+import { cashPartyName } from '@/i18n/invoice-terms';
 import { useWording } from '@/providers/WordingProvider';
 
 import { NewInvoiceButtons } from './NewInvoiceButtons';
@@ -42,12 +43,10 @@ function InvoiceRow({ invoice }: { invoice: ListedInvoice }) {
   return (
     <Row
       isRuled
-      title={
-        invoice.contactName ?? t(kind === 'sale' ? 'invoices.cashSale' : 'invoices.cashPurchase')
-      }
+      title={invoice.contactName ?? cashPartyName(t, kind)}
       subtitle={`${invoice.number} · ${dayName(invoice.day)}`}
       trailing={amount}
-      onPress={() => router.push(`/invoices/${invoice.id}`)}
+      onPress={() => router.navigate(`/invoices/${invoice.id}`)}
     />
   );
 }

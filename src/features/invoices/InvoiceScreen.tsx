@@ -14,16 +14,17 @@ import { deleteInvoice } from '@/data/invoices/delete';
 import type { FullInvoice } from '@/data/invoices/reads';
 import { invoicePaper } from '@/documents/invoice';
 import { invoiceReceipt } from '@/documents/receipt/invoice-receipt';
+import { usePdf } from '@/features/documents/use-pdf';
+import { PrintSheet } from '@/features/printer/PrintSheet';
+import { usePrintJob } from '@/features/printer/use-print-job';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
+import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useTask } from '@/hooks/use-task';
 import { invoiceTitle, partyLabel, totalLines } from '@/i18n/invoice-terms';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { ask, dismissToast } from '@/stores/feedback';
 
-import { usePdf } from '../documents/use-pdf';
-import { PrintSheet } from '../printer/PrintSheet';
-import { usePrintJob } from '../printer/use-print-job';
-import { RecordScreen } from '../shell/RecordScreen';
 import { LineRow } from './LineRow';
 import { useInvoice } from './queries';
 
@@ -46,7 +47,7 @@ function InvoiceCard({ invoice }: InvoiceProps) {
           title={contact.name}
           subtitle={partyLabel(t, invoice.kind)}
           mark="chevron-right"
-          onPress={() => router.push(`/contacts/${contact.id}`)}
+          onPress={() => router.navigate(`/contacts/${contact.id}`)}
         />
       )}
       {invoice.lines.map((line, index) => (
@@ -104,7 +105,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
     </>
   );
   const buttons = (
-    <>
+    <DoubleTapGuard>
       <Button
         variant="secondary"
         icon="share-variant-outline"
@@ -122,7 +123,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
           className="shrink grow"
         />
       )}
-    </>
+    </DoubleTapGuard>
   );
   return (
     <Screen

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { Sheet } from '@/components/feedback/Sheet';
 import { Button } from '@/components/ui/Button';
 import type { Product } from '@/data/schema/trade';
+import { ProductList } from '@/features/stock/ProductList';
 import { useWording } from '@/providers/WordingProvider';
-
-import { ProductList } from '../stock/ProductList';
 
 interface ItemChooserProps {
   kind: InvoiceKind;
@@ -39,7 +38,7 @@ export function ItemChooser({ kind, onChoose, onClose }: ItemChooserProps) {
   );
   return (
     <Sheet title={t('invoices.chooseProduct')} onClose={onClose} scrolls={false} footer={freeText}>
-      <ProductList typed={typed} onType={setTyped} onChoose={chooseProduct} onLeave={onClose} />
+      <ProductList typed={typed} onType={setTyped} onChoose={chooseProduct} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { isLineTooLarge } from '@bakinama/core/invoice';
 import { linePaisa } from '@bakinama/core/money';
 import type { InvoiceKind, InvoiceLine } from '@bakinama/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,13 +14,13 @@ import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { FigureLine } from '@/components/ui/FigureLine';
 import type { Product } from '@/data/schema/trade';
+import { AmountField } from '@/features/calculator/AmountField';
+import { stockText } from '@/features/stock/stock-text';
 import { useAskToDiscard } from '@/hooks/use-leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
 import { messageKey } from '@/i18n/wording';
 import { useWording } from '@/providers/WordingProvider';
 
-import { AmountField } from '../calculator/AmountField';
-import { stockText } from '../stock/stock-text';
 import { StockWarning } from './StockWarning';
 
 const figures = z
@@ -70,10 +71,13 @@ export function LineSheet({
       unitCostPaisa: line.unitCostPaisa ? format.typedAmount(line.unitCostPaisa) : '',
     },
   });
-  const { control } = form;
+  const { control, setFocus } = form;
   const { isDirty } = form.formState;
   const { qty = 0, unitPricePaisa = 0 } = figures.safeParse(useWatch({ control })).data ?? {};
   const [submit] = useSubmit(form, (values) => onKeep({ ...line, ...values }));
+
+  // The chooser that closes as this sheet opens takes the focus back to the button that opened it.
+  useEffect(() => setFocus(isFreeText ? 'name' : 'qty'), [setFocus, isFreeText]);
 
   async function close() {
     if (!isDirty || (await askToDiscard())) onClose();

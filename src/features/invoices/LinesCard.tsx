@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { FigureLine } from '@/components/ui/FigureLine';
 import type { Product } from '@/data/schema/trade';
+import { useProducts } from '@/features/stock/queries';
 import { useWording } from '@/providers/WordingProvider';
 
-import { useProducts } from '../stock/queries';
 import { LineRow } from './LineRow';
 import { StockWarning } from './StockWarning';
 

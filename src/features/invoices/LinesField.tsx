@@ -39,7 +39,7 @@ export function LinesField({ control, kind }: InvoiceFieldProps) {
         kind={kind}
         otherLines={withInstead()}
         onKeep={replace}
-        onRemove={index < lines.length ? replace : undefined}
+        onRemove={index < lines.length ? () => replace() : undefined}
         onClose={close}
       />
     );

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useStoredDraft } from '@/hooks/use-draft';
+import { DraftScreen } from '@/features/shell/DraftScreen';
+import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { RecordScreen } from '../shell/RecordScreen';
 import { emptyInvoice, type TypedInvoice } from './invoice-form';
 import { InvoiceForm } from './InvoiceForm';
 
@@ -14,15 +13,20 @@ export function NewInvoiceScreen() {
   const { shop, isPersonalOnly } = useWorkspace();
   const kind = useLocalSearchParams().kind === 'purchase' ? 'purchase' : 'sale';
   const draftKey = `invoice:${shop.id}:${kind}`;
-  const { data, error } = useStoredDraft<TypedInvoice>(draftKey);
   if (isPersonalOnly) return <NotFoundScreen />;
 
   const title = t(kind === 'sale' ? 'invoices.newSale' : 'invoices.newPurchase');
   return (
-    <RecordScreen title={title} query={{ data: data === null ? emptyInvoice : data, error }}>
+    <DraftScreen<TypedInvoice> title={title} draftKey={draftKey}>
       {(draft) => (
-        <InvoiceForm key={draftKey} title={title} kind={kind} draftKey={draftKey} draft={draft} />
+        <InvoiceForm
+          key={draftKey}
+          title={title}
+          kind={kind}
+          draftKey={draftKey}
+          draft={draft ?? emptyInvoice}
+        />
       )}
-    </RecordScreen>
+    </DraftScreen>
   );
 }

@@ -3,9 +3,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Choices } from '@/components/ui/Choices';
+import { AmountField } from '@/features/calculator/AmountField';
 import { useWording } from '@/providers/WordingProvider';
 
-import { AmountField } from '../calculator/AmountField';
 import { previewTotals, type InvoiceFieldProps } from './invoice-form';
 
 /** The amount paid, which shows the total until the user types another. */

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { PickerField } from '@/components/forms/PickerField';
 import { IconButton } from '@/components/ui/IconButton';
+import { ContactChooser } from '@/features/contacts/ContactChooser';
+import { useContact } from '@/features/contacts/queries';
 import { partyLabel } from '@/i18n/invoice-terms';
 import { useWording } from '@/providers/WordingProvider';
 
-import { ContactChooser } from '../contacts/ContactChooser';
-import { useContact } from '../contacts/queries';
 import type { InvoiceFieldProps } from './invoice-form';
 
 interface PartyFieldProps extends InvoiceFieldProps {

@@ -1,3 +1,4 @@
+import type { DayRange } from '@bakinama/core/days';
 import type { CashDirection } from '@bakinama/core/records';
 import { sumBy } from 'es-toolkit/math';
 
@@ -7,14 +8,19 @@ import { Money } from '@/components/ui/Money';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import type { CategoryTotal } from '@/data/cash/reads';
+import type { Book } from '@/data/schema/shops';
 import { useWording } from '@/providers/WordingProvider';
 
-import type { SummaryProps } from '../cashbook/CashSummary';
-import { useCategoryTotals } from '../cashbook/queries';
 import { CategoryBars } from './CategoryBars';
+import { useCategoryTotals } from './queries';
+
+interface SpendingSummaryProps {
+  book: Book;
+  range: DayRange;
+}
 
 /** A household's month: what was spent, against what came in, and on what. */
-export function SpendingSummary({ book, range }: SummaryProps) {
+export function SpendingSummary({ book, range }: SpendingSummaryProps) {
   const { t } = useWording();
 
   function render(totals: CategoryTotal[]) {

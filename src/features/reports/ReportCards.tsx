@@ -8,10 +8,9 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import type { Report } from '@/data/reports/report';
 import { reportFigures, type ReportSection } from '@/documents/report-figures';
+import { NoRecords } from '@/features/documents/NoRecords';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useWording } from '@/providers/WordingProvider';
-
-import { NoRecords } from '../documents/NoRecords';
 
 function SectionCard({ title, sums, isChart, note }: ReportSection) {
   return (
@@ -23,7 +22,7 @@ function SectionCard({ title, sums, isChart, note }: ReportSection) {
         <BarChart bars={sums.map(({ label, paisa, tone }) => ({ label, paisa, fill: tone }))} />
       ) : (
         sums.map(({ label, paisa, tone, isTotal }) => (
-          <FigureLine key={label} {...{ label, paisa, tone, isTotal }} />
+          <FigureLine key={label} isPrivate {...{ label, paisa, tone, isTotal }} />
         ))
       )}
       {note ? (
@@ -49,6 +48,7 @@ export function ReportCards({ report }: ReportCardsProps) {
       <Panel
         strip={
           <FigureLine
+            isPrivate
             tone="onPanel"
             testID="report-beside"
             label={beside.label}
@@ -59,7 +59,7 @@ export function ReportCards({ report }: ReportCardsProps) {
         <Text size="small" tone="onPanel">
           {main.label}
         </Text>
-        <Money testID="report-main" size={size} tone="onPanel" paisa={main.paisa} />
+        <Money isPrivate testID="report-main" size={size} tone="onPanel" paisa={main.paisa} />
       </Panel>
       {isEmpty ? (
         <NoRecords />

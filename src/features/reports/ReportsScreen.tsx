@@ -10,12 +10,12 @@ import { Row } from '@/components/ui/Row';
 import { personalIssuer } from '@/data/reports/issuer';
 import { readReport, type ReportScope } from '@/data/reports/report';
 import { reportPaper } from '@/documents/report';
+import { usePdf } from '@/features/documents/use-pdf';
+import { TabScreen } from '@/features/shell/TabScreen';
 import { usePeriod } from '@/hooks/use-period';
 import { useSession, useSettings, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { usePdf } from '../documents/use-pdf';
-import { TabScreen } from '../shell/TabScreen';
 import { useReport } from './queries';
 import { ReportCards } from './ReportCards';
 
@@ -72,7 +72,7 @@ export function ReportsScreen() {
           icon="download-outline"
           title={t('more.download')}
           mark="chevron-right"
-          onPress={() => router.push('/records')}
+          onPress={() => router.navigate('/records')}
         />
       </Card>
       {isChoosing && (

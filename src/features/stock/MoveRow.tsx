@@ -33,7 +33,7 @@ export function MoveRow({ move, unit }: MoveRowProps) {
       trailing={
         <Text strong>{(qtyDelta > 0 ? '+' : '') + quantityText(format, qtyDelta, unit)}</Text>
       }
-      onPress={invoiceId ? () => router.push(`/invoices/${invoiceId}`) : undefined}
+      onPress={invoiceId ? () => router.navigate(`/invoices/${invoiceId}`) : undefined}
     />
   );
 }

@@ -1,13 +1,6 @@
-import type { Formatter } from '@bakinama/core/format';
-import { nameInput } from '@bakinama/core/input/fields';
-import { optionalAmountInput, optionalQuantityInput } from '@bakinama/core/input/numbers';
-import { problemKey } from '@bakinama/core/input/problems';
-import { MAX_NAME_LENGTH } from '@bakinama/core/limits';
-import { tidy } from '@bakinama/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { TextField } from '@/components/forms/TextField';
 import { goBack } from '@/components/layout/go-back';
@@ -15,6 +8,8 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { addProduct, deleteProduct, updateProduct } from '@/data/products/writes';
 import type { Product } from '@/data/schema/trade';
+import { AmountField } from '@/features/calculator/AmountField';
+import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { changedValues } from '@/hooks/changed-values';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
@@ -23,31 +18,10 @@ import { useSession, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 import { ask, showToast } from '@/stores/feedback';
 
-import { AmountField } from '../calculator/AmountField';
+import { asTyped, productForm } from './product-form';
 import { SuggestingField } from './SuggestingField';
 
 const UNITS = ['piece', 'kilo', 'litre', 'packet', 'sack', 'dozen'] as const;
-
-const productForm = z.object({
-  name: nameInput,
-  unit: z.string().overwrite(tidy).max(MAX_NAME_LENGTH, problemKey('nameTooLong')),
-  buyPricePaisa: optionalAmountInput,
-  sellPricePaisa: optionalAmountInput,
-  openingQty: optionalQuantityInput,
-  lowStockAt: optionalQuantityInput,
-});
-
-function asTyped(format: Formatter, product: Partial<Product>): z.input<typeof productForm> {
-  const { name = '', unit = '', buyPricePaisa, sellPricePaisa, lowStockAt = null } = product;
-  return {
-    name,
-    unit,
-    buyPricePaisa: buyPricePaisa ? format.typedAmount(buyPricePaisa) : '',
-    sellPricePaisa: sellPricePaisa ? format.typedAmount(sellPricePaisa) : '',
-    openingQty: '',
-    lowStockAt: lowStockAt === null ? '' : format.number(lowStockAt),
-  };
-}
 
 interface ProductFormProps {
   /** Left out for a new product. */
@@ -97,7 +71,11 @@ export function ProductForm({ product, name }: ProductFormProps) {
   return (
     <Screen
       title={t(product ? 'stock.editProduct' : 'stock.newProduct')}
-      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
+      footer={
+        <DoubleTapGuard>
+          <Button label={t('common.save')} onPress={submit} className="flex-1" />
+        </DoubleTapGuard>
+      }
     >
       <TextField control={control} name="name" label={t('stock.name')} autoFocus={!product} />
       <SuggestingField

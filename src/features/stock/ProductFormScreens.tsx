@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useWording } from '@/providers/WordingProvider';
 
-import { RecordScreen } from '../shell/RecordScreen';
 import { ProductForm } from './ProductForm';
 import { useProduct } from './queries';
 

@@ -16,12 +16,10 @@ interface ProductListProps {
   typed: string;
   onType(text: string): void;
   onChoose(product: Product): void;
-  /** Called before the form for a new product opens. */
-  onLeave?(): void;
 }
 
 /** The open shop's products, under a search box and the way to add one. */
-export function ProductList({ typed, onType, onChoose, onLeave }: ProductListProps) {
+export function ProductList({ typed, onType, onChoose }: ProductListProps) {
   const { t } = useWording();
   const found = useProductSearch(typed);
   const hasNoProducts = useProductSearch('').data?.length === 0;
@@ -29,10 +27,8 @@ export function ProductList({ typed, onType, onChoose, onLeave }: ProductListPro
     icon: 'plus',
     variant: 'secondary',
     label: t('stock.newProduct'),
-    onPress() {
-      onLeave?.();
-      router.push({ pathname: '/products/new', params: typed ? { name: typed } : {} });
-    },
+    onPress: () =>
+      router.navigate({ pathname: '/products/new', params: typed ? { name: typed } : {} }),
   } as const;
 
   if (hasNoProducts) {

@@ -12,9 +12,9 @@ import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { Product } from '@/data/schema/trade';
+import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useWording } from '@/providers/WordingProvider';
 
-import { RecordScreen } from '../shell/RecordScreen';
 import { AdjustSheet } from './AdjustSheet';
 import { MoveRow } from './MoveRow';
 import { useProduct, useStockMoves } from './queries';
@@ -66,7 +66,7 @@ function ProductDetail({ product }: ProductProps) {
       <Button
         variant="secondary"
         label={t('common.edit')}
-        onPress={() => router.push(`/products/${product.id}/edit`)}
+        onPress={() => router.navigate(`/products/${product.id}/edit`)}
         className="grow"
       />
       <Button

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
+import { NewInvoiceButtons } from '@/features/invoices/NewInvoiceButtons';
+import { TabScreen } from '@/features/shell/TabScreen';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { NewInvoiceButtons } from '../invoices/NewInvoiceButtons';
-import { TabScreen } from '../shell/TabScreen';
 import { ProductList } from './ProductList';
 
 function ShopProducts() {
@@ -15,7 +15,7 @@ function ShopProducts() {
     <ProductList
       typed={typed}
       onType={setTyped}
-      onChoose={({ id }) => router.push(`/products/${id}`)}
+      onChoose={({ id }) => router.navigate(`/products/${id}`)}
     />
   );
 }
@@ -32,7 +32,7 @@ export function StockScreen() {
         <Chip
           icon="receipt-text-outline"
           label={t('invoices.title')}
-          onPress={() => router.push('/invoices')}
+          onPress={() => router.navigate('/invoices')}
         />
       }
       footer={<NewInvoiceButtons />}
