@@ -22,8 +22,6 @@ export function invoiceTotals({ lines, discountPaisa, paidPaisa: paid }: Invoice
   return { subtotalPaisa, discountPaisa, totalPaisa, paidPaisa, duePaisa: totalPaisa - paidPaisa };
 }
 
-export type InvoiceTotals = ReturnType<typeof invoiceTotals>;
-
 /** Within this limit every sum over an invoice's lines is an exact integer. */
 export function isLineTooLarge({ qty, unitPricePaisa, unitCostPaisa }: PricedLine): boolean {
   return linePaisa(qty, Math.max(unitPricePaisa, unitCostPaisa)) > MAX_AMOUNT_PAISA;

@@ -4,7 +4,7 @@ import { config } from 'dotenv';
 import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 function wholeNumber(min: number, max = 1_000_000_000) {
   return z.coerce.number().int().min(min).max(max);

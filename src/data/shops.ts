@@ -9,7 +9,7 @@ import { isPersonalShop, selection } from './workspace';
 
 export const firstNumbering = { invoicePrefix: 'INV-', nextInvoiceNo: 1 };
 
-export interface NewShop extends Partial<typeof firstNumbering> {
+interface NewShop extends Partial<typeof firstNumbering> {
   name: string;
   type: string;
   address: string | null;

@@ -4,7 +4,7 @@ import { act, type Action } from '../store/action';
 import type { Store } from '../store/store';
 import { readCashEntry } from './reads';
 
-export type NewCashEntry = Omit<NewRecord<'CashEntry'>, 'id' | 'deleted' | 'invoiceId'>;
+type NewCashEntry = Omit<NewRecord<'CashEntry'>, 'id' | 'deleted' | 'invoiceId'>;
 
 export function addCashEntry(store: Store, entry: NewCashEntry): Promise<string> {
   return act(store, (action) => action.create('CashEntry', { ...entry, deleted: false }));

@@ -20,7 +20,7 @@ import { readNextInvoiceNo } from './reads';
 /** Its name, unit and cost come from the product, as that is when the invoice is saved. */
 type ProductLine = Pick<InvoiceLine, 'qty' | 'unitPricePaisa'> & { productId: string };
 
-export interface NewInvoice extends Omit<InvoiceFigures, 'lines'> {
+interface NewInvoice extends Omit<InvoiceFigures, 'lines'> {
   shopId: string;
   kind: InvoiceKind;
   contactId?: string | null;

@@ -5,7 +5,7 @@ import type { Point, Polygon } from './fill';
 import type { PathCommand } from './harfbuzz.generated';
 
 /** In ems from the start of the baseline, with y pointing down. */
-export interface ShapedText {
+interface ShapedText {
   width: number;
   glyphs: (Point & { outline: Polygon[] })[];
 }

@@ -4,10 +4,10 @@ import { Banner } from '@/components/feedback/Banner';
 import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Screen } from '@/components/layout/Screen';
+import { SignOutButton } from '@/features/account/SignOutButton';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { SignOutButton } from '../account/SignOutButton';
 import { TroubleBanner } from './TroubleBanner';
 
 /** Stands before the ledger until the first pull ends, so that no partial balance is seen. */

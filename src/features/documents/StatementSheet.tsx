@@ -6,11 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { readStatement } from '@/data/reports/statement';
 import { statementPaper } from '@/documents/statement';
+import { useContact } from '@/features/contacts/queries';
 import { usePeriod } from '@/hooks/use-period';
 import { useSession, useToday } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { useContact } from '../contacts/queries';
 import { PdfButtons } from './PdfButtons';
 import { useStatementOutline } from './queries';
 import { usePdf } from './use-pdf';

@@ -47,7 +47,7 @@ export function PrintSheet({ job: { status, start, stop }, onSharePdf }: PrintSh
             variant="secondary"
             icon="bluetooth"
             label={t('printer.setUp')}
-            onPress={() => leaveFor(() => router.push('/settings/printer'))}
+            onPress={() => leaveFor(() => router.navigate('/settings/printer'))}
           />
         )}
       </PrinterNotice>

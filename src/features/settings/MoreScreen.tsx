@@ -1,15 +1,15 @@
-import { instantAt } from '@bakinama/core/days';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useSession, useSettings, useToday, useWorkspace } from '@/providers/contexts';
+import { pendingLabel } from '@/features/backup/pending-label';
+import { useTimeName } from '@/features/reminders/use-time-name';
+import { TabScreen } from '@/features/shell/TabScreen';
+import { useSession, useSettings, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { pendingLabel } from '../backup/pending-label';
-import { TabScreen } from '../shell/TabScreen';
 import { LocaleChoices } from './LocaleChoices';
 
 function LinkRow({ to, ...row }: RowProps & { to: string }) {
@@ -28,7 +28,7 @@ export function MoreScreen() {
   const { t, format } = useWording();
   const { account } = useSession();
   const { shop, shops, isPersonalOnly } = useWorkspace();
-  const reminderAt = instantAt(useToday(), useSettings().reminderTime);
+  const time = useTimeName()(useSettings().reminderTime);
   const hasNoShop = isPersonalOnly && shops.length === 1;
 
   return (
@@ -63,16 +63,16 @@ export function MoreScreen() {
           to="/settings/reminders"
           icon="bell-outline"
           title={t('more.reminderTime')}
-          subtitle={t('more.around', { time: format.time(reminderAt) })}
+          subtitle={t('reminders.around', { time })}
         />
         {!isPersonalOnly && (
           <>
             <LinkRow
               to="/settings/sms-template"
               icon="message-text-outline"
-              title={t('more.smsTemplate')}
+              title={t('messages.templateTitle')}
             />
-            <LinkRow to="/settings/printer" icon="printer-pos" title={t('more.printer')} />
+            <LinkRow to="/settings/printer" icon="printer-pos" title={t('printer.title')} />
           </>
         )}
         {hasNoShop && (

@@ -4,12 +4,12 @@ import { goBack } from '@/components/layout/go-back';
 import { readNextInvoiceNo } from '@/data/invoices/reads';
 import { updateShop } from '@/data/shops';
 import { isPersonalShop } from '@/data/workspace';
+import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
+import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useRead } from '@/hooks/use-read';
 import { useSession, useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { RecordScreen } from '../shell/RecordScreen';
 import { ShopFormScreen } from './ShopFormScreen';
 
 export function EditShopScreen() {

@@ -8,11 +8,11 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { createShop } from '@/data/shops';
+import { SignOutButton } from '@/features/account/SignOutButton';
 import { useSubmit } from '@/hooks/use-submit';
 import { useSession } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
-import { SignOutButton } from '../account/SignOutButton';
 import { firstBookNames } from './book-names';
 import { emptyShopForm, shopForm } from './shop-form';
 import { ShopFields } from './ShopFields';

@@ -106,8 +106,6 @@ export const backup = {
   fieldPhoto: { bn: 'ছবি', en: 'Photo' },
   fieldKind: { bn: 'ধরন', en: 'Kind' },
   fieldDeleted: { bn: 'মোছা', en: 'Deleted' },
-  fieldBuyPrice: { bn: 'কেনা দাম', en: 'Buy price' },
-  fieldSellPrice: { bn: 'বিক্রির দাম', en: 'Sell price' },
   fieldOther: { bn: 'অন্য তথ্য', en: 'Other detail' },
   restoring: { bn: 'আপনার হিসাব আনা হচ্ছে', en: 'Bringing back your records' },
   restoreProgress: {
