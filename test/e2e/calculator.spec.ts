@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { openCustomer, tapKeys } from './support/ledger';
+import { expectBalance, openCustomer, tapKeys } from './support/ledger';
 
 test.beforeEach(async ({ app }) => {
   await openCustomer(app);
@@ -12,6 +12,15 @@ test('acceptance 12: 120 × 3 and "Use amount" put 360 in the form', async ({ ap
   await app.tap(app.t('calculator.useAmount'));
 
   await expect(app.field(app.t('common.amount'))).toHaveValue(app.format.digits(360));
+});
+
+test('a double tap on "Use amount" does not reach Save beneath it', async ({ app }) => {
+  await tapKeys(app, '50');
+  await app.button(app.t('calculator.useAmount')).dblclick({ delay: 80 });
+  await tapKeys(app, '0');
+  await app.tap(app.t('common.save'));
+
+  await expectBalance(app, 'owesYou', 500);
 });
 
 test('the calculator explains what it refuses, remembers, and shows its rounding', async ({

@@ -198,6 +198,7 @@ test('a settled contact is deleted with Undo, and any other is archived @tour', 
   await app.open(`/contacts/${settled}/edit`);
   await app.fill(t('common.address'), 'অর্ধেক লেখা');
   await app.row(t('common.delete')).click();
+  await expectRows(app, ['রহিম']);
   await app.tap(t('common.undo'));
   await expectRows(app, ['জামাল', 'রহিম']);
 
