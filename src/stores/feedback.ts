@@ -19,6 +19,11 @@ export interface Question {
   isDestructive?: boolean;
 }
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 interface Feedback {
   toast: Toast | null;
   question: (Question & { answer(isConfirmed: boolean): void }) | null;
@@ -33,6 +38,7 @@ export const useFeedback = create<Feedback>(() => ({ toast: null, question: null
 
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
 let hasTappedSinceToast = false;
+let lastTap: Point | null = null;
 
 export function dismissToast(): void {
   clearTimeout(toastTimer);
@@ -48,7 +54,13 @@ export function showToast(toast: Toast): void {
   useFeedback.setState({ toast });
 }
 
-export function noteTap(): void {
+export function lastTapPoint(): Point | null {
+  return lastTap;
+}
+
+/** A press by keyboard or screen reader has no point. */
+export function noteTap(point: Point | null): void {
+  lastTap = point;
   hasTappedSinceToast = true;
 }
 
@@ -67,6 +79,11 @@ export function ask(question: Question): Promise<boolean> {
     }
     useFeedback.setState({ question: { ...question, answer } });
   });
+}
+
+/** Whether nothing lies over this sheet, or without an id, over the screen. */
+export function useIsUncovered(sheetId?: string): boolean {
+  return useFeedback(({ sheets, question }) => sheets.at(-1) === sheetId && !question);
 }
 
 /** Puts a sheet on top, until the returned function is called. */

@@ -106,7 +106,7 @@ test('the Back button closes a sheet first, then asks before a typed form is lef
   await app.tab(t('common.tabCashbook'));
   await app.tap(t('cash.in'));
   await app.fill(t('common.amount'), '500');
-  await app.tap(t('calculator.title'));
+  await app.button(t('calculator.title')).dblclick({ delay: 80 });
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await pressBack();

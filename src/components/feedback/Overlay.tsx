@@ -4,13 +4,17 @@ import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { layers } from '@/theme/layers';
 import { ThemeScope } from '@/theme/ThemeScope';
 
+import { TapShield } from '../layout/TapShield';
+
 interface OverlayProps extends PropsWithChildren {
   label: string;
+  /** False while another layer lies over this one. */
+  isUncovered?: boolean;
   onClose(): void;
 }
 
 /** A layer over the dimmed screen. It has no animation, so one can follow another at once. */
-export function Overlay({ label, onClose, children }: OverlayProps) {
+export function Overlay({ label, isUncovered = true, onClose, children }: OverlayProps) {
   return (
     <Modal
       transparent
@@ -29,6 +33,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
         <KeyboardAvoidingView behavior="padding" className="flex-1" style={layers.passThrough}>
           {children}
         </KeyboardAvoidingView>
+        {isUncovered && <TapShield />}
       </ThemeScope>
     </Modal>
   );

@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '@/providers/WordingProvider';
-import { registerSheet } from '@/stores/feedback';
+import { registerSheet, useIsUncovered } from '@/stores/feedback';
 
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -24,10 +24,11 @@ function OpenSheet({ title, onClose, footer, scrolls = true, children }: SheetPr
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   const id = useId();
-  useEffect(() => registerSheet(id), [id]);
+  const isUncovered = useIsUncovered(id);
+  useLayoutEffect(() => registerSheet(id), [id]);
 
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} isUncovered={isUncovered} onClose={onClose}>
       <View
         style={{ paddingBottom: bottom }}
         className={`mt-auto max-h-[94%] w-full max-w-content self-center rounded-t-card bg-card ${scrolls ? '' : 'h-[94%]'}`}

@@ -3,11 +3,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsUncovered } from '@/stores/feedback';
 import { layers } from '@/theme/layers';
 
 import { FeedbackOutlet } from '../feedback/FeedbackOutlet';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Header, type HeaderProps } from './Header';
+import { TapShield } from './TapShield';
 
 export interface ScreenProps extends HeaderProps, PropsWithChildren {
   /** The one or two main buttons, each with `flex-1`, in a bar that stays above the keyboard. */
@@ -24,6 +26,11 @@ export interface ScreenProps extends HeaderProps, PropsWithChildren {
 
 function FocusedOutlet() {
   return useIsFocused() ? <FeedbackOutlet /> : null;
+}
+
+function ShieldOnArrival() {
+  const isUncovered = useIsUncovered();
+  return useIsFocused() && isUncovered ? <TapShield /> : null;
 }
 
 /** Every screen's frame: safe area, header, keyboard, main actions and feedback. */
@@ -80,6 +87,7 @@ export function Screen({
           </View>
         )}
       </KeyboardAvoidingView>
+      <ShieldOnArrival />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 import { noteTap } from '@/stores/feedback';
 
@@ -8,8 +8,9 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
 
 /** Anything that can be tapped. It is a button unless given another role, and dims when pressed. */
 export function Touchable({ onPress, className = '', ...props }: TouchableProps) {
-  function press() {
-    noteTap();
+  function press(event?: GestureResponderEvent) {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    noteTap(x && y ? { x, y } : null);
     onPress();
   }
   const dimming = props.disabled ? 'opacity-50' : '';

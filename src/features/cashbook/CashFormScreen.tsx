@@ -13,7 +13,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Book } from '@/data/schema/shops';
 import { AmountField } from '@/features/calculator/AmountField';
 import { useClockCheck } from '@/features/entries/use-clock-check';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { changedValues } from '@/hooks/changed-values';
 import { useDayName } from '@/hooks/use-day-name';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -77,11 +76,7 @@ export function CashFormScreen({ title, book, initial, onSave, onDelete }: CashF
           />
         )
       }
-      footer={
-        <DoubleTapGuard>
-          <Button label={t('common.save')} onPress={submit} className="flex-1" />
-        </DoubleTapGuard>
-      }
+      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
     >
       {!isNew && (
         <ChoiceField

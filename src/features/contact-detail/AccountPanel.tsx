@@ -10,7 +10,6 @@ import { shownPayDate } from '@/data/dues/due';
 import { canRemindBySms } from '@/documents/messages/reminder';
 import { PayDateBadge } from '@/features/dues/PayDateBadge';
 import { useReminder } from '@/features/messages/use-messages';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
@@ -54,24 +53,22 @@ export function AccountPanel({ contact, onOpen }: AccountPanelProps) {
     <Panel
       strip={
         <View className="-mx-3 -mb-1 flex-row">
-          <DoubleTapGuard>
-            <PanelAction
-              icon="message-text-outline"
-              label={t(contact.bookKind === 'personal' ? 'messages.personalSms' : 'messages.sms')}
-              disabled={!canRemindBySms(contact)}
-              onPress={() => sms(contact.id)}
-            />
-            <PanelAction
-              icon="file-document-outline"
-              label={t('entries.statement')}
-              onPress={() => onOpen('statement')}
-            />
-            <PanelAction
-              icon="calendar-outline"
-              label={t('dues.setDate')}
-              onPress={() => onOpen('date')}
-            />
-          </DoubleTapGuard>
+          <PanelAction
+            icon="message-text-outline"
+            label={t(contact.bookKind === 'personal' ? 'messages.personalSms' : 'messages.sms')}
+            disabled={!canRemindBySms(contact)}
+            onPress={() => sms(contact.id)}
+          />
+          <PanelAction
+            icon="file-document-outline"
+            label={t('entries.statement')}
+            onPress={() => onOpen('statement')}
+          />
+          <PanelAction
+            icon="calendar-outline"
+            label={t('dues.setDate')}
+            onPress={() => onOpen('date')}
+          />
         </View>
       }
     >

@@ -9,7 +9,6 @@ import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { dueSides, sideOf, type DueSide } from '@/data/dues/due';
 import { PermissionBanner } from '@/features/reminders/PermissionBanner';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { useWorkspace } from '@/providers/contexts';
 import { useWording } from '@/providers/WordingProvider';
 
@@ -95,9 +94,7 @@ export function DuesScreen() {
       subtitle={book.kind === 'personal' ? book.name : `${shop.name} · ${book.name}`}
       scrolls={false}
     >
-      <DoubleTapGuard>
-        <Round key={book.id} />
-      </DoubleTapGuard>
+      <Round key={book.id} />
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import type { ContactInBook } from '@/data/contacts/reads';
 import { Keypad } from '@/features/calculator/Keypad';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { DraftScreen } from '@/features/shell/DraftScreen';
 import { ledgerTerms } from '@/i18n/ledger-terms';
 import { useWording } from '@/providers/WordingProvider';
@@ -54,14 +53,12 @@ function OpenForm({ contact, draft, ...editing }: EntryFormProps & { draft: Type
       leading={<Avatar name={contact.name} photoUrl={contact.photoUrl} />}
       scrolls={false}
       footer={
-        <DoubleTapGuard>
-          <Button
-            label={t('common.save')}
-            variant={entryTone(type)}
-            onPress={editor.submit}
-            className="flex-1"
-          />
-        </DoubleTapGuard>
+        <Button
+          label={t('common.save')}
+          variant={entryTone(type)}
+          onPress={editor.submit}
+          className="flex-1"
+        />
       }
     >
       <ScrollView

@@ -9,7 +9,6 @@ import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useReceiptMessage } from '@/features/messages/use-messages';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useTask } from '@/hooks/use-task';
@@ -44,11 +43,7 @@ export function EntryDetail({ entry, history, contact }: EntryOfContact) {
           />
         )
       }
-      footer={
-        <DoubleTapGuard>
-          <EntryButtons entry={entry} contact={contact} />
-        </DoubleTapGuard>
-      }
+      footer={<EntryButtons entry={entry} contact={contact} />}
     >
       {entry.deleted ? (
         <Banner tone="red" icon="trash-can-outline" message={t('entries.isDeleted')} />

@@ -13,7 +13,6 @@ import { Button } from '@/components/ui/Button';
 import { saveInvoice } from '@/data/invoices/save';
 import { AmountField } from '@/features/calculator/AmountField';
 import { useClockCheck } from '@/features/entries/use-clock-check';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { useDraftKeeper } from '@/hooks/use-draft';
 import { useSubmit } from '@/hooks/use-submit';
 import { useDevices, useSession, useWorkspace } from '@/providers/contexts';
@@ -93,7 +92,7 @@ export function InvoiceForm({ title, kind, draftKey, draft }: InvoiceFormProps) 
     </View>
   );
   return (
-    <Screen title={title} footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
+    <Screen title={title} footer={footer}>
       {isRestored && (
         <Banner
           isCompact

@@ -17,7 +17,6 @@ import { invoiceReceipt } from '@/documents/receipt/invoice-receipt';
 import { usePdf } from '@/features/documents/use-pdf';
 import { PrintSheet } from '@/features/printer/PrintSheet';
 import { usePrintJob } from '@/features/printer/use-print-job';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { RecordScreen } from '@/features/shell/RecordScreen';
 import { useTask } from '@/hooks/use-task';
 import { invoiceTitle, partyLabel, totalLines } from '@/i18n/invoice-terms';
@@ -105,7 +104,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
     </>
   );
   const buttons = (
-    <DoubleTapGuard>
+    <>
       <Button
         variant="secondary"
         icon="share-variant-outline"
@@ -123,7 +122,7 @@ function InvoiceDetail({ invoice }: InvoiceProps) {
           className="shrink grow"
         />
       )}
-    </DoubleTapGuard>
+    </>
   );
   return (
     <Screen

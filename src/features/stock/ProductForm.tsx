@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { addProduct, deleteProduct, updateProduct } from '@/data/products/writes';
 import type { Product } from '@/data/schema/trade';
 import { AmountField } from '@/features/calculator/AmountField';
-import { DoubleTapGuard } from '@/features/shell/DoubleTapGuard';
 import { changedValues } from '@/hooks/changed-values';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
@@ -71,11 +70,7 @@ export function ProductForm({ product, name }: ProductFormProps) {
   return (
     <Screen
       title={t(product ? 'stock.editProduct' : 'stock.newProduct')}
-      footer={
-        <DoubleTapGuard>
-          <Button label={t('common.save')} onPress={submit} className="flex-1" />
-        </DoubleTapGuard>
-      }
+      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
     >
       <TextField control={control} name="name" label={t('stock.name')} autoFocus={!product} />
       <SuggestingField
