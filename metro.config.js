@@ -1,5 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./metro.base');
 
-const { withTheme } = require('./src/theme/metro');
-
-module.exports = withTheme(getDefaultConfig(__dirname));
+module.exports = createMetroConfig(__dirname);

@@ -1,11 +1,9 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../metro.base');
 
-const { withTheme } = require('../src/theme/metro');
-
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 
-module.exports = withTheme(config);
+module.exports = config;
