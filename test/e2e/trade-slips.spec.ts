@@ -30,6 +30,27 @@ test('a sale takes typing at once, a new product on the way, and a double tap on
   await expect(app.testId('preview-total')).toHaveText(format.money(187_75));
 });
 
+test('a double tap on Save adjusts stock once, and opens no second sheet', async ({ app }) => {
+  const { t, format, page } = app;
+  await startInStock(app, (counter) => counter.product());
+  await app.row(/^চাল /).click();
+  await app.tap(t('stock.adjust'));
+  await app.fill(t('stock.quantity'), '2');
+  await app.choose(t('stock.recounted'));
+  const { x, y, width } = await app.button(t('common.save')).boundingBox();
+  // With the clock stopped, the second tap is a quick one however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.mouse.click(x + width - 20, y + 24);
+  await expect(app.field(t('stock.quantity'))).toBeHidden();
+  await page.mouse.click(x + width - 20, y + 24);
+  await page.clock.resume();
+
+  await expect(app.testId('product-stock')).toHaveText(`${format.number(12)} কেজি`);
+  await expect(app.field(t('stock.quantity'))).toBeHidden();
+});
+
 test('a category that is typed again stays one category', async ({ app }) => {
   const { t } = app;
   await app.startWith(() => undefined);
