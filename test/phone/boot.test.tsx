@@ -69,6 +69,12 @@ async function returnFromNoteToAmount() {
   expect(dismiss).toHaveBeenCalled();
 }
 
+async function returnToNumberWithBack() {
+  await screen.findByLabelText(t('auth.code'));
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await tap(t('auth.sendCode'));
+}
+
 async function closeSearchWithBack() {
   await tap(t('entries.search'));
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -97,6 +103,7 @@ test('the production entry starts in Bengali, records a credit and shows every m
   expect(await screen.findByText('বাকিনামা')).toBeOnTheScreen();
 
   await submit('মোবাইল নম্বর', '০১৭১২-৩৪৫৬৭৮', 'কোড পাঠান');
+  if (Platform.OS === 'android') await returnToNumberWithBack();
   await submit('কোড', '১২৩৪৫৬', 'সাইন ইন করুন');
   await submit('দোকানের নাম', 'মোহন স্টোর', 'দোকান খুলুন');
 
