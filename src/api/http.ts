@@ -3,7 +3,6 @@ import { attempt } from 'es-toolkit/util';
 import type { ZodType } from 'zod';
 
 import type { Network } from '@/device/devices';
-import { untilAborted } from '@/device/until-aborted';
 
 import type { Clock } from './clock';
 import { ApiError } from './errors';
@@ -50,6 +49,18 @@ async function errorOf(response: Response): Promise<ApiError> {
   return new ApiError('refused', { ...reply.error, status, retryAfterSeconds });
 }
 
+/**
+ * Settles with `promise`, or rejects when `signal` aborts. Some fetch implementations ignore the
+ * signal while they read the response body.
+ */
+function rejectOnAbort<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', reject);
+    // fetch retains `signal` after the request, so a listener left on it would retain the result.
+    void promise.then(resolve, reject).finally(() => signal.removeEventListener('abort', reject));
+  });
+}
+
 export function createHttp(network: Pick<Network, 'apiUrl' | 'fetch'>, clock: Clock): Http {
   const running = new Set<AbortController>();
   let isClosed = false;
@@ -81,9 +92,7 @@ export function createHttp(network: Pick<Network, 'apiUrl' | 'fetch'>, clock: Cl
       });
       running.add(controller);
       try {
-        // Not every fetch gives up on a body that it has begun to read.
-        const givenUp = untilAborted(controller.signal).then(() => Promise.reject());
-        return await Promise.race([exchange(call, controller.signal), givenUp]);
+        return await rejectOnAbort(exchange(call, controller.signal), controller.signal);
       } catch (error) {
         if (error instanceof ApiError) throw error;
         throw new ApiError(hasTimedOut ? 'timedOut' : 'offline');
