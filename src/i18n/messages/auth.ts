@@ -4,11 +4,11 @@ export const auth = {
   title: { bn: 'স্বাগতম', en: 'Welcome' },
   tagline: { bn: 'বাকি আর ক্যাশের সহজ খাতা', en: 'The simple book for credit and cash' },
   promise: { bn: 'নেট ছাড়াও চলে, নেট পেলেই ব্যাকআপ হয়', en: 'Works offline, backs up when online' },
-  phoneHint: { bn: 'এই নম্বরে এসএমএসে একটি কোড যাবে', en: 'We will text a code to this number' },
+  phoneHint: { bn: 'এই নম্বরে SMS-এ একটি কোড যাবে', en: 'We will text a code to this number' },
   sendCode: { bn: 'কোড পাঠান', en: 'Send code' },
   codeTitle: { bn: 'কোডটি লিখুন', en: 'Enter the code' },
   codeSentTo: {
-    bn: '{{phone}} নম্বরে এসএমএসে কোড পাঠানো হয়েছে।',
+    bn: '{{phone}} নম্বরে SMS-এ কোড পাঠানো হয়েছে।',
     en: 'We sent a code by SMS to {{phone}}.',
   },
   code: { bn: 'কোড', en: 'Code' },
@@ -41,7 +41,7 @@ export const auth = {
     en: 'A code cannot be sent to this number. Use a Bangladeshi mobile.',
   },
   gatewayFailed: {
-    bn: 'এসএমএস পাঠানো যায়নি। একটু পরে আবার চেষ্টা করুন।',
+    bn: 'SMS পাঠানো যায়নি। একটু পরে আবার চেষ্টা করুন।',
     en: 'The SMS could not be sent. Try again in a moment.',
   },
   serverTrouble: {

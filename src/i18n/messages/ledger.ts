@@ -4,7 +4,7 @@ export const ledger = {
   personalAbout: { bn: 'আত্মীয়-বন্ধুর ধার-দেনা', en: 'Loans with family and friends' },
   switchShop: { bn: 'অন্য দোকানে যান', en: 'Switch shop' },
   totals: { bn: 'মোট হিসাব', en: 'Totals' },
-  pdf: { bn: 'সবার হিসাবের পিডিএফ', en: 'PDF of all balances' },
+  pdf: { bn: 'সবার হিসাবের PDF', en: 'PDF of all balances' },
   hideAmounts: { bn: 'টাকার অঙ্ক লুকান', en: 'Hide amounts' },
   showAmounts: { bn: 'টাকার অঙ্ক দেখান', en: 'Show amounts' },
 

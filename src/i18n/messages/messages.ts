@@ -1,11 +1,11 @@
 import type { Catalog } from '../catalog';
 
 export const messages = {
-  sms: { bn: 'SMS তাগাদা', en: 'SMS reminder' },
+  sms: { bn: 'তাগাদা পাঠান', en: 'SMS reminder' },
   personalSms: { bn: 'মনে করিয়ে দিন', en: 'SMS reminder' },
   share: { bn: 'মেসেজ শেয়ার করুন', en: 'Share reminder' },
   sendReceipt: { bn: 'রসিদ পাঠান', en: 'Send receipt' },
-  nothingOwed: { bn: 'ইনার কাছে এখন কোনো পাওনা নেই', en: 'They owe nothing now' },
+  nothingOwed: { bn: 'এখন কোনো পাওনা নেই', en: 'They owe nothing now' },
   reminder: {
     bn: '{shop}: আপনার বাকি ৳{amount}। দয়া করে {date} তারিখের মধ্যে পরিশোধ করবেন।',
     en: '{shop}: your due balance is ৳{amount}. Please pay by {date}.',
