@@ -15,8 +15,10 @@ export const lines = {
     Response.json({ error: { code: 'refused', message: 'No' } }, { status, headers }),
   /** A server with one more rule than the phone: it refuses a name or note that holds `text`. */
   forbids: (text) => (request, deliver) => {
-    const spoil = (key, value) => (typeof value === 'string' && value.includes(text) ? 0 : value);
-    return deliver(request.ops && { body: JSON.stringify({ ops: request.ops }, spoil) });
+    // Other fields are skipped because `text` can also occur in a random hexadecimal id.
+    const invalidateField = (key, value) =>
+      ['name', 'note'].includes(key) && value?.includes(text) ? 0 : value;
+    return deliver(request.ops && { body: JSON.stringify({ ops: request.ops }, invalidateField) });
   },
   /** Uses `line` for the paths that start with `prefix`, and a good one for the rest. */
   at: (prefix, line) => (request, deliver) =>
