@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
 import type { DueTotal } from '@/data/dues/reads';
 import type { Book } from '@/data/schema/shops';
 import { selectBooks, selectShop } from '@/data/workspace';
@@ -41,14 +41,16 @@ export function OtherBooks({ totals }: OtherBooksProps) {
   }
 
   return (
-    <View>
-      <SectionTitle>{t('dues.otherBooks')}</SectionTitle>
+    <View className="border-b border-line pb-1">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-5"
-        contentContainerClassName="gap-2 px-5"
+        contentContainerClassName="items-center gap-2 px-5"
       >
+        <Text size="small" tone="muted">
+          {t('dues.otherBooks')}
+        </Text>
         {allBooks.map(renderPointer)}
       </ScrollView>
     </View>

@@ -14,7 +14,7 @@ export const dues = {
   onlyToGet: { bn: 'পাবো', en: 'To get' },
   onlyToPay: { bn: 'দেবো', en: 'To pay' },
   show: { bn: 'কাদের দেখাবে', en: 'Show' },
-  otherBooks: { bn: 'অন্য খাতায়ও আছে', en: 'Also due in other books' },
+  otherBooks: { bn: 'অন্য খাতায়', en: 'Also due in' },
   emptyTitle: { bn: 'আজ কারও তাগাদা নেই', en: 'Nobody is due today' },
   personalEmptyTitle: { bn: 'আজ কারও ফেরতের দিন নয়', en: 'Nothing is due today' },
   emptyMessage: {
