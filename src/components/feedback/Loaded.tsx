@@ -13,15 +13,18 @@ export interface Loadable<Data> {
 
 interface LoadedProps<Data> {
   query: Loadable<Data>;
+  /** Makes the error notice scrollable. Set it when no ancestor scrolls. */
+  scrollable?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Shows a read's result, or that it is loading, or that it failed. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, scrollable, children }: LoadedProps<Data>) {
   const { t } = useWording();
   if (query.error) {
     return (
       <Notice
+        scrollable={scrollable}
         icon="alert-circle-outline"
         title={t('common.readFailed')}
         message={t('common.recordsAreSafe')}

@@ -29,7 +29,7 @@ export function DeletedEntriesSheet({ contact, onClose }: DeletedEntriesSheetPro
   });
   return (
     <Sheet title={t('entries.deletedEntries')} onClose={onClose} scrolls={false}>
-      <Loaded query={query}>
+      <Loaded scrollable query={query}>
         {(entries) => (
           <List
             data={entries}

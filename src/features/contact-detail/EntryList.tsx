@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { memo, useEffect, useEffectEvent, useRef } from 'react';
-import { FlatList, ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -75,16 +75,15 @@ export function EntryList({ contact }: EntryListProps) {
   const { t } = useWording();
   const query = useEntries(contact.id);
   return (
-    <Loaded query={query}>
+    <Loaded scrollable query={query}>
       {(lines) =>
         lines.length === 0 ? (
-          <ScrollView tabIndex={0} contentContainerClassName="grow">
-            <Notice
-              icon="book-open-outline"
-              title={t('entries.empty')}
-              message={t('entries.emptyHint')}
-            />
-          </ScrollView>
+          <Notice
+            scrollable
+            icon="book-open-outline"
+            title={t('entries.empty')}
+            message={t('entries.emptyHint')}
+          />
         ) : (
           <Lines contact={contact} newestFirst={lines} loadOlder={query.loadMore} />
         )

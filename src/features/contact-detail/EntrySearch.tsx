@@ -20,7 +20,7 @@ function Matches({ contact, typed }: EntrySearchProps & { typed: string }) {
   const { t } = useWording();
   const query = useContactEntrySearch(contact.id, typed);
   return (
-    <Loaded query={query}>
+    <Loaded scrollable query={query}>
       {(found) => (
         <List
           key={typed}

@@ -79,7 +79,7 @@ export function ContactChooser({ role, onChoose, onClose }: ContactChooserProps)
       <View className="px-5 pb-1">
         <SearchBox label={t('contacts.search')} value={text} onChange={setText} />
       </View>
-      <Loaded query={found}>
+      <Loaded scrollable query={found}>
         {(contacts) => (
           <List
             key={typed}

@@ -71,10 +71,11 @@ export function InvoiceListScreen() {
           onChange={setFilter}
         />
       </View>
-      <Loaded query={invoices}>
+      <Loaded scrollable query={invoices}>
         {(items) =>
           items.length === 0 ? (
             <Notice
+              scrollable
               icon="receipt-text-outline"
               title={t('invoices.empty')}
               message={t('invoices.emptyHint')}

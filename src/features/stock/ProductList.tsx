@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -33,14 +33,13 @@ export function ProductList({ typed, onType, onChoose }: ProductListProps) {
 
   if (hasNoProducts) {
     return (
-      <ScrollView contentContainerClassName="grow">
-        <Notice
-          icon="package-variant-closed"
-          title={t('stock.empty')}
-          message={t('stock.emptyHint')}
-          action={add}
-        />
-      </ScrollView>
+      <Notice
+        scrollable
+        icon="package-variant-closed"
+        title={t('stock.empty')}
+        message={t('stock.emptyHint')}
+        action={add}
+      />
     );
   }
   return (
@@ -51,7 +50,7 @@ export function ProductList({ typed, onType, onChoose }: ProductListProps) {
         </View>
         <IconButton {...add} />
       </View>
-      <Loaded query={found}>
+      <Loaded scrollable query={found}>
         {(products) => (
           <List
             key={typed}
