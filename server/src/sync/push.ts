@@ -27,15 +27,20 @@ const lookups = tableNames.map((table, index) => {
 });
 const load = { name: 'load', text: `SELECT ${lookups.join()}` };
 
-const upserts = perTable((table) => {
+/** `insert` skips the conflict check, so it is faster, but it requires that every row is new. */
+const writeStatements = perTable((table) => {
   const columns = wireColumns(table).map(({ name }) => `"${name}"`);
   const updated = ['stamp', ...columns.filter((column) => column !== '"id"')];
-  const text = `
+  const insertSql = `
     INSERT INTO "${table}" ("ownerId", stamp, ${columns.join()})
-    SELECT $1::uuid, $2::bigint, ${columns.join()} FROM json_populate_recordset(NULL::"${table}", $3)
+    SELECT $1::uuid, $2::bigint, ${columns.join()} FROM json_populate_recordset(NULL::"${table}", $3)`;
+  const upsertSql = `${insertSql}
     ON CONFLICT ("ownerId", id)
     DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`;
-  return { name: `upsert ${table}`, text };
+  return {
+    insert: { name: `insert ${table}`, text: insertSql },
+    upsert: { name: `upsert ${table}`, text: upsertSql },
+  };
 });
 
 async function loadRows(tx: Tx, ownerId: string, ops: ReadOp[]) {
@@ -58,8 +63,10 @@ export function push(db: Database, ownerId: string, ops: ReadOp[]): Promise<Push
     if (tables.length > 0) {
       const stamp = await nextStamp(tx, ownerId);
       for (const table of tables) {
-        const rows = JSON.stringify([...changed[table].values()]);
-        await tx.$client.query({ ...upserts[table], values: [ownerId, stamp, rows] });
+        const rows = [...changed[table].values()];
+        const hasExistingRow = rows.some(({ id }) => stored[table].has(id));
+        const statement = writeStatements[table][hasExistingRow ? 'upsert' : 'insert'];
+        await tx.$client.query({ ...statement, values: [ownerId, stamp, JSON.stringify(rows)] });
       }
     }
     return { accepted, conflicts, serverTime: Date.now() };
